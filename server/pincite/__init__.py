@@ -1,0 +1,1 @@
+"""The Pincite API and its workers."""

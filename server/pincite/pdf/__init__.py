@@ -1,0 +1,1 @@
+"""PDF extraction, OCR, metadata and typesetting, with no database or network access."""

@@ -1,0 +1,65 @@
+"""The results of reading a PDF."""
+
+from dataclasses import dataclass, field
+from enum import StrEnum
+
+# Left, top, right and bottom, as fractions of the displayed page with the origin at top left.
+Box = tuple[float, float, float, float]
+
+
+class ChunkKind(StrEnum):
+    BODY = "body"
+    ABSTRACT = "abstract"
+    CAPTION = "caption"
+    TABLE = "table"
+    FRONT_MATTER = "front_matter"
+    REFERENCE = "reference"
+
+
+@dataclass(frozen=True, slots=True)
+class Sentence:
+    """The range `[start, end)` of its chunk's text, with one box per line."""
+
+    start: int
+    end: int
+    boxes: list[Box]
+    continues_on_next_page: bool = False
+
+
+@dataclass(frozen=True, slots=True)
+class ExtractedChunk:
+    """The part of one paragraph, caption or table that lies on one page."""
+
+    page: int
+    text: str
+    kind: ChunkKind
+    sentences: list[Sentence]
+    # The enclosing headings without their numbers, outermost first.
+    headings: list[str]
+    is_section_start: bool
+
+
+@dataclass(frozen=True, slots=True)
+class PaperMetadata:
+    title: str | None = None
+    # Each name is written "Given Family".
+    authors: list[str] = field(default_factory=list)
+    year: int | None = None
+    venue: str | None = None
+    volume: str | None = None
+    pages: str | None = None
+    doi: str | None = None
+    arxiv_id: str | None = None
+
+
+@dataclass(frozen=True, slots=True)
+class ExtractedDocument:
+    page_count: int
+    # The number printed on each page; None if every label equals its physical page number.
+    page_labels: list[str] | None
+    # In reading order, without running headers, footers and line numbers.
+    chunks: list[ExtractedChunk]
+    metadata: PaperMetadata
+    thumbnail_jpeg: bytes
+    # The 1-based pages whose text is missing or unreadable.
+    ocr_pages: list[int]
