@@ -1,0 +1,43 @@
+import type { ComponentType, Ref } from 'react';
+
+export interface WebViewHandle {
+    /** The page receives a `message` event: on `window`, or on `document` on Android. */
+    postMessage(message: string): void;
+}
+
+/** Fills its parent with a bundled page that may read `FileStorage` URIs and cannot navigate. */
+export interface BundledWebViewProps {
+    ref?: Ref<WebViewHandle>;
+    /** The imported `.html` asset. */
+    asset: number | string;
+    accessibilityLabel: string;
+    /** Receives what the page passes to `window.ReactNativeWebView.postMessage`. */
+    onMessage: (message: string) => void;
+    onError: () => void;
+    /** The system ended the page's process. The page reloads and has lost its state. */
+    onProcessTerminated?: () => void;
+}
+
+/** Fills its parent with an http(s) page that has no access to the app or its files. */
+export interface RemoteWebViewProps {
+    url: string;
+    accessibilityLabel: string;
+    onLoad: () => void;
+    onError: () => void;
+}
+
+/** Fills its parent with a decorative, top-aligned image. Draws nothing until it has loaded. */
+export interface AuthenticatedImageProps {
+    url: string;
+    headers: Record<string, string>;
+    /** Must change when the image does. */
+    cacheKey: string;
+}
+
+export interface ViewComponents {
+    BundledWebView: ComponentType<BundledWebViewProps>;
+    RemoteWebView: ComponentType<RemoteWebViewProps>;
+    AuthenticatedImage: ComponentType<AuthenticatedImageProps>;
+    /** Deletes the images that `AuthenticatedImage` has cached. */
+    clearImageCache(): Promise<void>;
+}
