@@ -1,0 +1,72 @@
+"""Builds paragraphs from a document's chunks or from a web page's text."""
+
+import re
+from collections.abc import Sequence
+from urllib.parse import urlsplit
+
+from pincite.pdf.types import ChunkKind, ExtractedChunk
+from pincite.retrieval.types import Fragment, Paragraph, Source, SourceSentence, WebPage
+
+MAX_WEB_TEXT_LENGTH = 100_000
+SENTENCE_BOUNDARY = re.compile(
+    r"(?<!\bal\.)(?<!\be\.g\.)(?<!\bi\.e\.)(?<!\b[A-Z]\.)(?<=[.?!])\s+(?=[A-Z“\"])|(?<=[。？！])"
+)
+
+
+def assign_paragraph_indexes(chunks: Sequence[ExtractedChunk]) -> list[int]:
+    """Returns each chunk's paragraph. A chunk that ends a split sentence joins its start."""
+    indexes: list[int] = []
+    paragraph_count = 0
+    open_paragraphs: dict[tuple[int, ChunkKind], int] = {}
+    for chunk in chunks:
+        index = open_paragraphs.pop((chunk.page, chunk.kind), None)
+        if index is None:
+            index = paragraph_count
+            paragraph_count += 1
+        indexes.append(index)
+        if chunk.sentences and chunk.sentences[-1].continues_on_next_page:
+            open_paragraphs[chunk.page + 1, chunk.kind] = index
+    return indexes
+
+
+def join_chunks(source: Source, index: int, chunks: Sequence[ExtractedChunk]) -> Paragraph:
+    """Returns the paragraph that `chunks`, given in reading order, form."""
+    sentences: list[SourceSentence] = []
+    for chunk in chunks:
+        for position, sentence in enumerate(chunk.sentences):
+            fragments: tuple[Fragment, ...] = (
+                Fragment(chunk.page, chunk.text[sentence.start : sentence.end]),
+            )
+            if position == 0 and sentences:
+                fragments = sentences.pop().fragments + fragments
+            sentences.append(SourceSentence(fragments))
+    first = chunks[0]
+    return Paragraph(
+        source, index, first.kind, tuple(first.headings), first.is_section_start, tuple(sentences)
+    )
+
+
+def build_paragraphs(source: Source, chunks: Sequence[ExtractedChunk]) -> list[Paragraph]:
+    groups: dict[int, list[ExtractedChunk]] = {}
+    for index, chunk in zip(assign_paragraph_indexes(chunks), chunks, strict=True):
+        groups.setdefault(index, []).append(chunk)
+    return [join_chunks(source, index, group) for index, group in groups.items()]
+
+
+def build_web_source(page: WebPage) -> Source:
+    host_name = (urlsplit(page.url).hostname or page.url).removeprefix("www.")
+    return Source(title=page.title or host_name, label=page.label or host_name, url=page.url)
+
+
+def build_web_paragraphs(page: WebPage) -> list[Paragraph]:
+    source = build_web_source(page)
+    lines = [line for line in page.text[:MAX_WEB_TEXT_LENGTH].splitlines() if line.strip()]
+    return [
+        Paragraph(source, index, ChunkKind.BODY, (), index == 0, _split_sentences(line))
+        for index, line in enumerate(lines)
+    ]
+
+
+def _split_sentences(line: str) -> tuple[SourceSentence, ...]:
+    texts = (" ".join(text.split()) for text in SENTENCE_BOUNDARY.split(line))
+    return tuple(SourceSentence((Fragment(None, text),)) for text in texts if text)

@@ -1,0 +1,48 @@
+"""The inverted index of one source."""
+
+from collections import defaultdict
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+
+import numpy as np
+from numpy.typing import NDArray
+
+from pincite.pdf.types import ChunkKind
+from pincite.retrieval.abbreviations import Abbreviations, expand_abbreviations, find_abbreviations
+from pincite.retrieval.terms import extract_terms
+from pincite.retrieval.types import Paragraph
+
+OCCURRENCE_TYPE = np.dtype("<i4")
+
+
+@dataclass(frozen=True, slots=True)
+class SourceIndex:
+    paragraph_count: int
+    term_count: int
+    abbreviations: Abbreviations
+    # For each term, the paragraph index of every occurrence, ascending, as OCCURRENCE_TYPE.
+    occurrences: Mapping[str, bytes]
+
+    def get_occurrences(self, term: str) -> NDArray[np.int32]:
+        return np.frombuffer(self.occurrences.get(term, b""), OCCURRENCE_TYPE)
+
+
+def build_source_index(paragraphs: Sequence[Paragraph]) -> SourceIndex:
+    """Indexes all paragraphs but the reference list, which is never cited as a finding."""
+    texts = {
+        paragraph: paragraph.text
+        for paragraph in paragraphs
+        if paragraph.kind != ChunkKind.REFERENCE
+    }
+    abbreviations = find_abbreviations(texts.values())
+    occurrences: defaultdict[str, bytearray] = defaultdict(bytearray)
+    term_count = 0
+    for paragraph, text in texts.items():
+        heading = paragraph.headings[-1:] if paragraph.is_section_start else ()
+        terms = expand_abbreviations(extract_terms(" ".join((*heading, text))), abbreviations)
+        term_count += len(terms)
+        packed_index = np.array(paragraph.index, OCCURRENCE_TYPE).tobytes()
+        for term in terms:
+            occurrences[term] += packed_index
+    packed = {term: bytes(indexes) for term, indexes in occurrences.items()}
+    return SourceIndex(len(paragraphs), term_count, abbreviations, packed)
