@@ -1,0 +1,22 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const IGNORED_DIRECTORIES = ['server', 'test-results', 'screenshots'];
+
+/** Returns the Metro configuration for the Expo root at `projectRoot`. */
+module.exports = function createMetroConfig(projectRoot) {
+    const config = getDefaultConfig(projectRoot);
+    const ignoredPaths = IGNORED_DIRECTORIES.map(
+        (directory) => new RegExp(`^${path.join(__dirname, directory).replace(/\W/g, '\\$&')}\\b`),
+    );
+    config.watchFolders = [__dirname];
+    config.resolver.blockList = [config.resolver.blockList, ignoredPaths].flat();
+    return withNativeWind(config, {
+        input: path.join(__dirname, 'src/theme/global.css'),
+        configPath: path.join(__dirname, 'tailwind.config.js'),
+        inlineRem: 16,
+        disableTypeScriptGeneration: true,
+    });
+};

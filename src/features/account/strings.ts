@@ -1,0 +1,3 @@
+export const accountStrings = {
+    errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const authStrings = {
+    errors: {},
+} as const;

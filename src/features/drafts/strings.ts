@@ -1,0 +1,3 @@
+export const draftsStrings = {
+    errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const importStrings = {
+    errors: {},
+} as const;

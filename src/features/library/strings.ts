@@ -1,0 +1,3 @@
+export const libraryStrings = {
+    errors: {},
+} as const;

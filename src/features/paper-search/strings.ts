@@ -1,0 +1,3 @@
+export const paperSearchStrings = {
+    errors: {},
+} as const;

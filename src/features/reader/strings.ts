@@ -1,0 +1,3 @@
+export const readerStrings = {
+    errors: {},
+} as const;

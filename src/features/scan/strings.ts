@@ -1,0 +1,3 @@
+export const scanStrings = {
+    errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const shareStrings = {
+    errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const threadsStrings = {
+    errors: {},
+} as const;

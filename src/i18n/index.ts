@@ -1,0 +1,24 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { ENGLISH_RESOURCES } from './resources';
+
+declare module 'i18next' {
+    interface CustomTypeOptions {
+        defaultNS: 'common';
+        resources: typeof ENGLISH_RESOURCES;
+    }
+}
+
+const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+    lng: 'en',
+    defaultNS: 'common',
+    resources: { en: ENGLISH_RESOURCES },
+    initAsync: false,
+    // React Native renders strings as text, so HTML escaping would show its entities.
+    interpolation: { escapeValue: false },
+});
+
+export default i18n;
