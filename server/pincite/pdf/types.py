@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field
 from enum import StrEnum
+from typing import Literal
 
 # Left, top, right and bottom, as fractions of the displayed page with the origin at top left.
 Box = tuple[float, float, float, float]
@@ -63,3 +64,31 @@ class ExtractedDocument:
     thumbnail_jpeg: bytes
     # The 1-based pages whose text is missing or unreadable.
     ocr_pages: list[int]
+
+
+@dataclass(frozen=True, slots=True)
+class TextLocation:
+    """The 1-based page on which a text was found, with one box per line."""
+
+    page: int
+    boxes: list[Box]
+
+
+@dataclass(frozen=True, slots=True)
+class ArticleBlock:
+    """Plain text: markup in it is printed literally."""
+
+    kind: Literal["heading", "paragraph", "list_item", "quote"]
+    text: str
+
+
+@dataclass(frozen=True, slots=True)
+class Article:
+    """A web article or an abstract, to be typeset as a PDF."""
+
+    title: str
+    blocks: list[ArticleBlock]
+    authors: list[str] = field(default_factory=list)
+    year: int | None = None
+    venue: str | None = None
+    url: str | None = None

@@ -1,0 +1,85 @@
+"""The asynchronous entry point to everything that parses or writes a PDF."""
+
+import tempfile
+from collections.abc import Awaitable, Callable, Sequence
+from pathlib import Path
+
+from pincite.pdf import extraction, files, location, ocr, typesetting
+from pincite.pdf.errors import PdfErrorCode
+from pincite.pdf.pool import IsolatedPool, map_concurrently
+from pincite.pdf.types import Article, ExtractedDocument, TextLocation
+
+PARSER_TIMEOUT_SECONDS = 60
+PARSER_MEMORY_LIMIT_BYTES = 1024**3
+OCR_TIMEOUT_SECONDS = 300
+OCR_MEMORY_LIMIT_BYTES = 2 * 1024**3
+
+# Receives the number of finished pages and the total.
+ProgressCallback = Callable[[int, int], Awaitable[None]]
+
+
+class PdfProcessor:
+    """Every method runs in child processes and raises `PdfError` for a file that it cannot read."""
+
+    def __init__(self, process_count: int) -> None:
+        self._process_count = process_count
+        self._parser_pool = IsolatedPool(
+            process_count,
+            timeout_seconds=PARSER_TIMEOUT_SECONDS,
+            memory_limit_bytes=PARSER_MEMORY_LIMIT_BYTES,
+            crash_code=PdfErrorCode.DAMAGED_PDF,
+        )
+        # OCR takes seconds per page, so it must not occupy the parser's processes.
+        self._ocr_pool = IsolatedPool(
+            process_count,
+            timeout_seconds=OCR_TIMEOUT_SECONDS,
+            memory_limit_bytes=OCR_MEMORY_LIMIT_BYTES,
+            crash_code=PdfErrorCode.OCR_FAILED,
+        )
+
+    def close(self) -> None:
+        self._parser_pool.close()
+        self._ocr_pool.close()
+
+    async def count_pages(self, path: Path) -> int:
+        """Validates the file type, the encryption and the page limit."""
+        return await self._parser_pool.run_function(files.count_pages, path)
+
+    async def extract_document(self, path: Path) -> ExtractedDocument:
+        return await self._parser_pool.run_function(extraction.extract_document, path)
+
+    async def add_text_layer(
+        self,
+        source_path: Path,
+        output_path: Path,
+        pages: Sequence[int],
+        languages: Sequence[str],
+        on_progress: ProgressCallback,
+    ) -> None:
+        """Writes a copy in which the 1-based `pages` are upright and have recognized text."""
+        done_count = 0
+        with tempfile.TemporaryDirectory(ignore_cleanup_errors=True) as work_directory:
+
+            async def recognize_page(page: int) -> Path:
+                nonlocal done_count
+                page_path = await self._ocr_pool.run_function(
+                    ocr.recognize_page, source_path, page, languages, Path(work_directory)
+                )
+                done_count += 1
+                await on_progress(done_count, len(pages))
+                return page_path
+
+            page_paths = await map_concurrently(recognize_page, pages, self._process_count)
+            path_by_page = dict(zip(pages, page_paths, strict=True))
+            await self._ocr_pool.run_function(
+                ocr.replace_pages, source_path, output_path, path_by_page
+            )
+
+    async def locate_texts(
+        self, path: Path, queries: Sequence[tuple[str, int]]
+    ) -> list[TextLocation | None]:
+        """Finds each `(text, page_hint)` on the matching page nearest to its 1-based hint."""
+        return await self._parser_pool.run_function(location.locate_texts, path, queries)
+
+    async def typeset_article(self, article: Article) -> bytes:
+        return await self._parser_pool.run_function(typesetting.typeset_article, article)
