@@ -1,0 +1,1 @@
+"""The account record, its export and its deletion."""

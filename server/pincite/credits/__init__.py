@@ -1,0 +1,1 @@
+"""Plans, credit balances and their ledger."""

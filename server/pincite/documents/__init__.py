@@ -1,0 +1,1 @@
+"""Documents: their records, files and processing."""

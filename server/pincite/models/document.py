@@ -1,0 +1,85 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ARRAY, BigInteger, Index, Integer, text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from pincite.models.base import SyncedRecord, Timestamp, create_sync_index
+
+
+class DocumentSource(StrEnum):
+    UPLOAD = "upload"
+    SCAN = "scan"
+    LINK = "link"
+    SEARCH = "search"
+    IMPORT = "import"
+
+
+class ProcessingStatus(StrEnum):
+    QUEUED = "queued"
+    UPLOADING = "uploading"
+    INDEXING = "indexing"
+    READY = "ready"
+    FAILED = "failed"
+
+
+class ProcessingStep(StrEnum):
+    INDEX = "index"
+    OCR = "ocr"
+
+
+class Document(SyncedRecord):
+    __tablename__ = "documents"
+    __table_args__ = (
+        create_sync_index(),
+        Index(None, "user_id", "file_sha256"),
+        Index(None, "pending_step", postgresql_where=text("pending_step IS NOT NULL")),
+    )
+
+    title: Mapped[str]
+    # Each name is written "Given Family".
+    authors: Mapped[list[str]] = mapped_column(default=list)
+    # The same names as CSL-JSON (`family` and `given`, or `literal`), where their parts are known.
+    structured_authors: Mapped[list[dict[str, str]] | None] = mapped_column(
+        JSONB(none_as_null=True)
+    )
+    year: Mapped[int | None]
+    venue: Mapped[str | None]
+    volume: Mapped[str | None]
+    pages: Mapped[str | None]
+    doi: Mapped[str | None]
+    url: Mapped[str | None]
+    external_id: Mapped[str | None]
+    citation_key: Mapped[str | None]
+    is_retracted: Mapped[bool] = mapped_column(default=False)
+    # ISO 8601 time of the user's latest edit, by attribute name. Indexing skips these attributes.
+    field_edit_times: Mapped[dict[str, str]] = mapped_column(JSONB, default=dict)
+
+    source: Mapped[DocumentSource]
+    collection_ids: Mapped[list[UUID]] = mapped_column(default=list)
+    merged_into_id: Mapped[UUID | None]
+    added_at: Mapped[Timestamp]
+
+    # The served file. `file_version` is 0 until there is one, and grows with each replacement.
+    file_key: Mapped[str | None]
+    file_version: Mapped[int] = mapped_column(default=0)
+    file_size_bytes: Mapped[int] = mapped_column(BigInteger, default=0)
+    # The file as it was received, before OCR, and its hash.
+    original_file_key: Mapped[str | None]
+    file_sha256: Mapped[str | None]
+    is_abstract_only: Mapped[bool] = mapped_column(default=False)
+    page_count: Mapped[int] = mapped_column(default=0)
+    page_labels: Mapped[list[str] | None] = mapped_column(deferred=True, deferred_raiseload=True)
+    thumbnail_jpeg: Mapped[bytes | None] = mapped_column(deferred=True, deferred_raiseload=True)
+
+    processing: Mapped[ProcessingStatus]
+    progress: Mapped[float | None]
+    failure_code: Mapped[str | None]
+    ocr_pages: Mapped[list[int]] = mapped_column(ARRAY(Integer), default=list)
+    # The step that a worker has yet to finish, and the claim of the worker that is running it.
+    pending_step: Mapped[ProcessingStep | None]
+    claim_id: Mapped[UUID | None]
+    heartbeat_at: Mapped[datetime | None]
+    attempt_count: Mapped[int] = mapped_column(default=0)

@@ -1,0 +1,1 @@
+"""The change cursor and the batch writes that devices synchronize with."""
