@@ -19,6 +19,8 @@ OCCURRENCE_TYPE = np.dtype("<i4")
 class SourceIndex:
     paragraph_count: int
     term_count: int
+    # The index of the first paragraph after the abstract.
+    body_start_index: int
     abbreviations: Abbreviations
     # For each term, the paragraph index of every occurrence, ascending, as OCCURRENCE_TYPE.
     occurrences: Mapping[str, bytes]
@@ -29,15 +31,12 @@ class SourceIndex:
 
 def build_source_index(paragraphs: Sequence[Paragraph]) -> SourceIndex:
     """Indexes all paragraphs but the reference list, which is never cited as a finding."""
-    texts = {
-        paragraph: paragraph.text
-        for paragraph in paragraphs
-        if paragraph.kind != ChunkKind.REFERENCE
-    }
-    abbreviations = find_abbreviations(texts.values())
+    citable = [paragraph for paragraph in paragraphs if paragraph.kind != ChunkKind.REFERENCE]
+    texts = [paragraph.text for paragraph in citable]
+    abbreviations = find_abbreviations(texts)
     occurrences: defaultdict[str, bytearray] = defaultdict(bytearray)
     term_count = 0
-    for paragraph, text in texts.items():
+    for paragraph, text in zip(citable, texts, strict=True):
         heading = paragraph.headings[-1:] if paragraph.is_section_start else ()
         terms = expand_abbreviations(extract_terms(" ".join((*heading, text))), abbreviations)
         term_count += len(terms)
@@ -45,4 +44,8 @@ def build_source_index(paragraphs: Sequence[Paragraph]) -> SourceIndex:
         for term in terms:
             occurrences[term] += packed_index
     packed = {term: bytes(indexes) for term, indexes in occurrences.items()}
-    return SourceIndex(len(paragraphs), term_count, abbreviations, packed)
+    body_start_index = max(
+        (paragraph.index + 1 for paragraph in paragraphs if paragraph.kind == ChunkKind.ABSTRACT),
+        default=0,
+    )
+    return SourceIndex(len(paragraphs), term_count, body_start_index, abbreviations, packed)
