@@ -1,11 +1,10 @@
 """The inverted index of one source."""
 
 from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 import numpy as np
-from numpy.typing import NDArray
 
 from pincite.pdf.types import ChunkKind
 from pincite.retrieval.abbreviations import Abbreviations, expand_abbreviations, find_abbreviations
@@ -16,17 +15,19 @@ OCCURRENCE_TYPE = np.dtype("<i4")
 
 
 @dataclass(frozen=True, slots=True)
-class SourceIndex:
+class SourceStatistics:
     paragraph_count: int
     term_count: int
     # The index of the first paragraph after the abstract.
     body_start_index: int
     abbreviations: Abbreviations
-    # For each term, the paragraph index of every occurrence, ascending, as OCCURRENCE_TYPE.
-    occurrences: Mapping[str, bytes]
 
-    def get_occurrences(self, term: str) -> NDArray[np.int32]:
-        return np.frombuffer(self.occurrences.get(term, b""), OCCURRENCE_TYPE)
+
+@dataclass(frozen=True, slots=True)
+class SourceIndex:
+    statistics: SourceStatistics
+    # For each term, the paragraph index of every occurrence, ascending, as OCCURRENCE_TYPE.
+    occurrences: dict[str, bytes]
 
 
 def build_source_index(paragraphs: Sequence[Paragraph]) -> SourceIndex:
@@ -48,4 +49,5 @@ def build_source_index(paragraphs: Sequence[Paragraph]) -> SourceIndex:
         (paragraph.index + 1 for paragraph in paragraphs if paragraph.kind == ChunkKind.ABSTRACT),
         default=0,
     )
-    return SourceIndex(len(paragraphs), term_count, body_start_index, abbreviations, packed)
+    statistics = SourceStatistics(len(paragraphs), term_count, body_start_index, abbreviations)
+    return SourceIndex(statistics, packed)

@@ -29,6 +29,10 @@ class Source:
     document_id: UUID | None = None
     url: str | None = None
 
+    @property
+    def key(self) -> str:
+        return self.url or str(self.document_id)
+
 
 @dataclass(frozen=True, slots=True)
 class Fragment:
