@@ -256,6 +256,69 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
     op.create_table(
+        "chunks",
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("paragraph_index", sa.Integer(), nullable=False),
+        sa.Column("page", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "body",
+                "abstract",
+                "caption",
+                "table",
+                "front_matter",
+                "reference",
+                name="chunkkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("headings", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_section_start", sa.Boolean(), nullable=False),
+        sa.Column("sentences", sa.JSON(), nullable=False),
+        sa.Column("embedding", sa.ARRAY(sa.REAL()), nullable=True),
+        sa.Column("embedding_model", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["documents.id"],
+            name=op.f("chunks_document_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("document_id", "position", name=op.f("chunks_pkey")),
+    )
+    op.create_index(
+        op.f("ix_chunks_document_id"),
+        "chunks",
+        ["document_id"],
+        unique=False,
+        postgresql_where=sa.text("embedding_model IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_chunks_document_id_paragraph_index"),
+        "chunks",
+        ["document_id", "paragraph_index"],
+        unique=False,
+    )
+    op.create_table(
+        "document_indexes",
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("paragraph_count", sa.Integer(), nullable=False),
+        sa.Column("term_count", sa.Integer(), nullable=False),
+        sa.Column("body_start_index", sa.Integer(), nullable=False),
+        sa.Column("abbreviations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["documents.id"],
+            name=op.f("document_indexes_document_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("document_id", name=op.f("document_indexes_pkey")),
+    )
+    op.create_table(
         "highlights",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -300,12 +363,37 @@ def upgrade() -> None:
         ["user_id", "sync_cursor"],
         unique=False,
     )
+    op.create_table(
+        "postings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("term", sa.Text(collation="C"), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("occurrences", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["document_indexes.document_id"],
+            name=op.f("postings_document_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "term", "document_id", name=op.f("postings_pkey")),
+    )
+    op.create_index(op.f("ix_postings_document_id"), "postings", ["document_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_postings_document_id"), table_name="postings")
+    op.drop_table("postings")
     op.drop_index(op.f("ix_highlights_user_id_sync_cursor"), table_name="highlights")
     op.drop_index(op.f("ix_highlights_document_id"), table_name="highlights")
     op.drop_table("highlights")
+    op.drop_table("document_indexes")
+    op.drop_index(op.f("ix_chunks_document_id_paragraph_index"), table_name="chunks")
+    op.drop_index(
+        op.f("ix_chunks_document_id"),
+        table_name="chunks",
+        postgresql_where=sa.text("embedding_model IS NULL"),
+    )
+    op.drop_table("chunks")
     op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
     op.drop_table("purchases")
     op.drop_index(op.f("ix_identities_user_id"), table_name="identities")

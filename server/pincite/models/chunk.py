@@ -1,0 +1,47 @@
+from typing import Any
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import ARRAY, JSON, REAL, ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from pincite.models.base import Base
+from pincite.pdf.types import ChunkKind, ExtractedChunk, Sentence
+
+SENTENCE_LIST = TypeAdapter(list[Sentence])
+
+
+class Chunk(Base):
+    """The part of one paragraph, caption or table that lies on one page."""
+
+    __tablename__ = "chunks"
+    __table_args__ = (
+        Index(None, "document_id", "paragraph_index"),
+        Index(None, "document_id", postgresql_where=text("embedding_model IS NULL")),
+    )
+
+    document_id: Mapped[UUID] = mapped_column(
+        ForeignKey("documents.id", ondelete="CASCADE"), primary_key=True
+    )
+    # 0-based, in reading order.
+    position: Mapped[int] = mapped_column(primary_key=True)
+    # Shared by the chunks on both sides of a page break inside a sentence.
+    paragraph_index: Mapped[int]
+    page: Mapped[int]
+    kind: Mapped[ChunkKind]
+    text: Mapped[str]
+    headings: Mapped[list[str]]
+    is_section_start: Mapped[bool]
+    # SENTENCE_LIST: each sentence's character range and line boxes.
+    sentences: Mapped[list[dict[str, Any]]] = mapped_column(JSON)
+    embedding: Mapped[list[float] | None] = mapped_column(
+        ARRAY(REAL), deferred=True, deferred_raiseload=True
+    )
+    # The model that was asked for `embedding`. Set without one if it refused the text.
+    embedding_model: Mapped[str | None]
+
+    def to_extracted_chunk(self) -> ExtractedChunk:
+        sentences = SENTENCE_LIST.validate_python(self.sentences)
+        return ExtractedChunk(
+            self.page, self.text, self.kind, sentences, self.headings, self.is_section_start
+        )

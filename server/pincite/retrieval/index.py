@@ -1,0 +1,83 @@
+"""Writes a document's chunks and postings."""
+
+import asyncio
+from collections.abc import Sequence
+from dataclasses import asdict
+from typing import cast
+from uuid import UUID
+
+from psycopg import AsyncConnection
+from sqlalchemy import delete, insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pincite.models.chunk import SENTENCE_LIST, Chunk
+from pincite.models.document import Document
+from pincite.models.posting import DocumentIndex
+from pincite.pdf.types import ExtractedChunk
+from pincite.retrieval.paragraphs import assign_paragraph_indexes, build_paragraphs
+from pincite.retrieval.postings import SourceIndex, build_source_index
+from pincite.retrieval.types import Source
+
+COPY_CHUNKS = """
+    COPY chunks (document_id, position, paragraph_index, page, kind, text, headings,
+                 is_section_start, sentences) FROM STDIN
+"""
+COPY_POSTINGS = "COPY postings (user_id, term, document_id, occurrences) FROM STDIN"
+# The event loop gets control back after this many rows of a COPY.
+COPY_BATCH_SIZE = 2000
+
+Row = tuple[object, ...]
+
+
+async def replace_index(
+    session: AsyncSession, document: Document, chunks: Sequence[ExtractedChunk]
+) -> None:
+    """Replaces the index of `document` inside the caller's transaction."""
+    index, chunk_rows = await asyncio.to_thread(_build_index, document.id, chunks)
+    await delete_index(session, document.id)
+    await session.execute(
+        insert(DocumentIndex).values(document_id=document.id, **asdict(index.statistics))
+    )
+    await _copy_rows(session, COPY_CHUNKS, chunk_rows)
+    user_id, document_id = str(document.user_id), str(document.id)
+    posting_rows = [
+        (user_id, term, document_id, index.occurrences[term]) for term in sorted(index.occurrences)
+    ]
+    await _copy_rows(session, COPY_POSTINGS, posting_rows)
+
+
+async def delete_index(session: AsyncSession, document_id: UUID) -> None:
+    await session.execute(delete(DocumentIndex).where(DocumentIndex.document_id == document_id))
+    await session.execute(delete(Chunk).where(Chunk.document_id == document_id))
+
+
+def _build_index(
+    document_id: UUID, chunks: Sequence[ExtractedChunk]
+) -> tuple[SourceIndex, list[Row]]:
+    index = build_source_index(build_paragraphs(Source("", "", document_id), chunks))
+    paragraph_indexes = assign_paragraph_indexes(chunks)
+    chunk_rows: list[Row] = [
+        (
+            document_id,
+            position,
+            paragraph_indexes[position],
+            chunk.page,
+            chunk.kind.value,
+            chunk.text,
+            chunk.headings,
+            chunk.is_section_start,
+            SENTENCE_LIST.dump_json(chunk.sentences, exclude_defaults=True).decode(),
+        )
+        for position, chunk in enumerate(chunks)
+    ]
+    return index, chunk_rows
+
+
+async def _copy_rows(session: AsyncSession, statement: str, rows: Sequence[Row]) -> None:
+    pooled_connection = await (await session.connection()).get_raw_connection()
+    connection = cast("AsyncConnection", pooled_connection.driver_connection)
+    async with connection.cursor() as cursor, cursor.copy(statement) as copy:
+        for row_number, row in enumerate(rows, 1):
+            await copy.write_row(row)
+            if row_number % COPY_BATCH_SIZE == 0:
+                await asyncio.sleep(0)
