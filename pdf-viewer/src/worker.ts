@@ -1,0 +1,2 @@
+import './streamPolyfill';
+import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
