@@ -31,8 +31,8 @@ class LoadedSource:
     source: Source
     statistics: SourceStatistics
     paragraphs: Sequence[Paragraph]
-    # By paragraph index. Empty unless the corpus has embeddings.
-    embeddings: Mapping[int, Sequence[float]] = field(default_factory=dict)
+    # The embeddings of each paragraph's chunks, by paragraph index.
+    embeddings: Mapping[int, Sequence[Sequence[float]]] = field(default_factory=dict)
 
 
 class Corpus(Protocol):
@@ -44,7 +44,7 @@ class Corpus(Protocol):
     async def find_postings(
         self, terms: Sequence[str], source_keys: Sequence[str] | None
     ) -> list[TermPostings]:
-        """Searches `source_keys`, or all sources if it is None."""
+        """Searches `source_keys`, or all sources if it is None. May return other sources too."""
 
     async def load_paragraphs(
         self, selection: ParagraphSelection, embedding_model: str | None = None
