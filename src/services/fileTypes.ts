@@ -33,7 +33,7 @@ export interface UploadResponse {
 export interface FileStorage {
     /** Resolves to `null` if there is no file at `path`. */
     getSize(path: string): Promise<number | null>;
-    /** Returns a URI for images and web views. Do not persist it. */
+    /** Returns a URI for an image component. Do not persist it. */
     getUri(path: string): Promise<string>;
     /** Takes over the temporary file at `sourceUri`, which is invalid afterwards. */
     importFile(sourceUri: string, path: string): Promise<void>;
@@ -77,6 +77,8 @@ export interface PdfPrinter {
 
 export interface ShareSheet {
     shareText(text: string): Promise<void>;
+    /** Shares `text` as a temporary file. Path separators in `fileName` are replaced. */
+    shareTextFile(fileName: string, text: string, mimeType: string): Promise<void>;
     /** The recipient sees the last segment of `path` as the file name. */
     shareFile(path: string, mimeType: string): Promise<void>;
 }

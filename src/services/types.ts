@@ -85,10 +85,8 @@ export interface CrashReporter {
     recordFailedRequest(request: FailedRequest): void;
 }
 
-/** Everything outside the JavaScript runtime. An entry file passes it to `<App>`. */
-export interface AppServices extends ViewComponents {
-    /** The API's base URL, without a trailing slash. */
-    apiUrl: string;
+/** What the operating system provides. */
+export interface PlatformCapabilities extends ViewComponents {
     files: FileStorage;
     secureStore: SecureStore;
     documentPicker: DocumentPicker;
@@ -100,6 +98,12 @@ export interface AppServices extends ViewComponents {
     answerProgress: AnswerProgress;
     notifications: Notifications;
     backgroundTask: BackgroundTask;
+}
+
+/** Everything outside the JavaScript runtime. An entry file passes it to `<App>`. */
+export interface AppServices extends PlatformCapabilities {
+    /** The API's base URL, without a trailing slash. */
+    apiUrl: string;
     billing: Billing;
     platformSignIn: PlatformSignIn;
     crashReporter: CrashReporter;

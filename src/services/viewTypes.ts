@@ -5,7 +5,7 @@ export interface WebViewHandle {
     postMessage(message: string): void;
 }
 
-/** Fills its parent with a bundled page that may read `FileStorage` URIs and cannot navigate. */
+/** Fills its parent with a bundled page that cannot navigate, zoom or show a selection menu. */
 export interface BundledWebViewProps {
     ref?: Ref<WebViewHandle>;
     /** The imported `.html` asset. */
@@ -14,7 +14,7 @@ export interface BundledWebViewProps {
     /** Receives what the page passes to `window.ReactNativeWebView.postMessage`. */
     onMessage: (message: string) => void;
     onError: () => void;
-    /** The system ended the page's process. The page reloads and has lost its state. */
+    /** The system ended the page's process. Remount the component to load it again. */
     onProcessTerminated?: () => void;
 }
 
