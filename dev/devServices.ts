@@ -1,7 +1,12 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import type { AppServices, CrashReporter, PlatformCapabilities, PlatformSignIn } from '@/src/services/types';
+import type {
+    AppServices,
+    CrashReporter,
+    PlatformCapabilities,
+    PlatformSignIn,
+} from '@/src/services/types';
 
 import { fakeBilling } from './fakeBilling';
 
@@ -22,7 +27,9 @@ const consoleCrashReporter: CrashReporter = {
 /** The API runs on the computer that serves the bundle, unless EXPO_PUBLIC_API_URL is set. */
 const getApiUrl = (): string => {
     const hostname =
-        Platform.OS === 'web' ? window.location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
+        Platform.OS === 'web'
+            ? window.location.hostname
+            : Constants.expoConfig?.hostUri?.split(':')[0];
     const port = process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_API_PORT;
     return process.env.EXPO_PUBLIC_API_URL ?? `http://${hostname}:${port}`;
 };

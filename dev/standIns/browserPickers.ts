@@ -44,7 +44,9 @@ export const browserScanner: Scanner = {
         }
     },
     openSettings: async () =>
-        window.alert('On a phone this opens Settings. Here, allow the camera in the site settings.'),
+        window.alert(
+            'On a phone this opens Settings. Here, allow the camera in the site settings.',
+        ),
     scanPages: async (maxPageCount) => {
         const files = await chooseFiles('image/*', maxPageCount > 1);
         return files.map((file) => URL.createObjectURL(file));

@@ -1,5 +1,12 @@
 import { Asset } from 'expo-asset';
-import { type CSSProperties, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import {
+    type CSSProperties,
+    useEffect,
+    useEffectEvent,
+    useImperativeHandle,
+    useRef,
+    useState,
+} from 'react';
 
 import type {
     AuthenticatedImageProps,
@@ -8,7 +15,13 @@ import type {
     ViewComponents,
 } from '@/src/services/types';
 
-const FILL_STYLE: CSSProperties = { flex: 1, width: '100%', height: '100%', minHeight: 0, border: 0 };
+const FILL_STYLE: CSSProperties = {
+    flex: 1,
+    width: '100%',
+    height: '100%',
+    minHeight: 0,
+    border: 0,
+};
 const IMAGE_CACHE_NAME = 'images';
 const BRIDGE_SCRIPT =
     '<script>window.ReactNativeWebView = { postMessage: (data) => parent.postMessage(data, "*") }</script>';
@@ -22,7 +35,13 @@ const loadPageHtml = async (asset: number | string): Promise<string> => {
 /** A bundled page loads without a network on a phone, so a loaded page is kept here too. */
 const pageHtmlByAsset = new Map<number | string, string>();
 
-const BundledWebView = ({ ref, asset, accessibilityLabel, onMessage, onError }: BundledWebViewProps) => {
+const BundledWebView = ({
+    ref,
+    asset,
+    accessibilityLabel,
+    onMessage,
+    onError,
+}: BundledWebViewProps) => {
     const frameRef = useRef<HTMLIFrameElement>(null);
     const [html, setHtml] = useState(pageHtmlByAsset.get(asset));
     const handleError = useEffectEvent(onError);
@@ -61,7 +80,13 @@ const BundledWebView = ({ ref, asset, accessibilityLabel, onMessage, onError }: 
 };
 
 const RemoteWebView = ({ url, accessibilityLabel, onLoad }: RemoteWebViewProps) => (
-    <iframe title={accessibilityLabel} src={url} sandbox="allow-scripts" onLoad={onLoad} style={FILL_STYLE} />
+    <iframe
+        title={accessibilityLabel}
+        src={url}
+        sandbox="allow-scripts"
+        onLoad={onLoad}
+        style={FILL_STYLE}
+    />
 );
 
 const loadImage = async ({ url, headers, cacheKey }: AuthenticatedImageProps): Promise<Blob> => {
@@ -93,7 +118,11 @@ const AuthenticatedImage = (props: AuthenticatedImageProps) => {
     }, [cacheKey]);
 
     return image?.cacheKey === cacheKey ? (
-        <img alt="" src={image.objectUrl} style={{ ...FILL_STYLE, objectFit: 'cover', objectPosition: 'top' }} />
+        <img
+            alt=""
+            src={image.objectUrl}
+            style={{ ...FILL_STYLE, objectFit: 'cover', objectPosition: 'top' }}
+        />
     ) : null;
 };
 

@@ -1,3 +1,4 @@
 export const accountStrings = {
+    notificationChannel: 'Finished answers',
     errors: {},
 } as const;
