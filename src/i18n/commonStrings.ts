@@ -22,7 +22,7 @@ export const commonStrings = {
     crashMessage: 'Your papers, highlights and drafts are safe.',
     byteUnits: { kilobytes: 'KB', megabytes: 'MB', gigabytes: 'GB' },
     errors: {
-        network_error: 'Can’t reach Pincite. Check your connection and try again.',
+        network: 'Can’t reach Pincite. Check your connection and try again.',
         timeout: 'The server took too long to answer. Try again.',
         unauthorized: 'Your session has ended. Sign in again.',
         not_found: 'This item no longer exists.',
