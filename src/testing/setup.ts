@@ -3,7 +3,10 @@ import '@/src/i18n';
 jest.mock('react-native-worklets', () =>
     jest.requireActual('react-native-worklets/lib/module/mock'),
 );
-jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated', () => ({
+    ...jest.requireActual('react-native-reanimated/mock'),
+    useReducedMotion: jest.fn(() => false),
+}));
 jest.mock('react-native-keyboard-controller', () =>
     jest.requireActual('react-native-keyboard-controller/jest'),
 );

@@ -1,0 +1,7 @@
+import type { AppRoute } from '@/src/navigation/types';
+
+export type AuthParamList = {
+    SignIn: undefined;
+};
+
+export const authRoutes: AppRoute[] = [];

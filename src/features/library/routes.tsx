@@ -1,0 +1,7 @@
+import type { AppRoute } from '@/src/navigation/types';
+
+export type LibraryParamList = {
+    DocumentDetails: { documentId: string };
+};
+
+export const libraryRoutes: AppRoute[] = [];

@@ -1,0 +1,7 @@
+import type { AppRoute } from '@/src/navigation/types';
+
+export type ScanParamList = {
+    Scan: undefined;
+};
+
+export const scanRoutes: AppRoute[] = [];
