@@ -1,0 +1,40 @@
+const NON_ASCII = /[^\x00-\x7f]/;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
+/** Characters that Unicode normalization does not decompose. */
+const ASCII_EQUIVALENTS: Record<string, string> = {
+    æ: 'ae',
+    œ: 'oe',
+    ß: 'ss',
+    þ: 'th',
+    ð: 'd',
+    đ: 'd',
+    ı: 'i',
+    ł: 'l',
+    ø: 'o',
+    '‘': "'",
+    '’': "'",
+    '“': '"',
+    '”': '"',
+    '‐': '-',
+    '–': '-',
+    '—': '-',
+};
+const REPLACEABLE_CHARACTERS = new RegExp(`[${Object.keys(ASCII_EQUIVALENTS).join('')}]`, 'g');
+
+/** Removes case, accents and ligatures, so that "muller" matches "Müller". */
+export const foldText = (text: string): string => {
+    if (!NON_ASCII.test(text)) return text.toLowerCase();
+    return text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(COMBINING_MARKS, '')
+        .replace(REPLACEABLE_CHARACTERS, (character) => ASCII_EQUIVALENTS[character]);
+};
+
+/** Splits `query` into folded words. */
+export const parseSearchTerms = (query: string): string[] =>
+    foldText(query).split(/\s+/).filter(Boolean);
+
+export const matchesAllTerms = (foldedText: string, terms: string[]): boolean =>
+    terms.every((term) => foldedText.includes(term));
