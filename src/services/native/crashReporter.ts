@@ -26,6 +26,7 @@ export const createCrashReporter = (apiKey: string | undefined): CrashReporter =
     const client = Bugsnag.createClient({
         apiKey,
         autoTrackSessions: false,
+        logger: null,
         // The automatic breadcrumbs record console text and full URLs.
         enabledBreadcrumbTypes: [],
         redactedKeys: [/./],
