@@ -2,10 +2,10 @@ import type { components, paths } from './schema';
 
 export type Schemas = components['schemas'];
 
-export type User = Schemas['User'];
-export type Document = Schemas['Document'];
-export type Collection = Schemas['Collection'];
-export type Highlight = Schemas['Highlight'];
+export type User = Schemas['UserResponse'];
+export type Document = Schemas['DocumentResponse'];
+export type Collection = Schemas['CollectionResponse'];
+export type Highlight = Schemas['HighlightResponse'];
 export type Citation = Schemas['Citation'];
 
 export type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';

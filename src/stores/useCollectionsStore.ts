@@ -1,6 +1,7 @@
 import { requestApi } from '@/src/api/client';
 import type { Collection } from '@/src/api/types';
 import { getTimestamp } from '@/src/sync/clock';
+import { requireUserId } from '@/src/sync/lifecycle';
 import { createSyncedTable } from '@/src/sync/syncedTable';
 import { createId } from '@/src/utils/ids';
 import { memoizeByReference } from '@/src/utils/memoize';
@@ -58,6 +59,7 @@ export const createCollection = async (name: string): Promise<string> => {
     const createdAt = getTimestamp();
     await collectionTable.save({
         id,
+        userId: requireUserId(),
         name: name.trim(),
         mergedIntoId: null,
         createdAt,

@@ -5,6 +5,7 @@ import type { Highlight } from '@/src/api/types';
 import { getTimestamp } from '@/src/sync/clock';
 import { applyEdits, mapEdits } from '@/src/sync/entries';
 import type { EntryStore } from '@/src/sync/entryStore';
+import { requireUserId } from '@/src/sync/lifecycle';
 import { createSyncedTable } from '@/src/sync/syncedTable';
 import { createId } from '@/src/utils/ids';
 import { memoizeByReference } from '@/src/utils/memoize';
@@ -73,6 +74,7 @@ export const createHighlight = async (values: NewHighlight): Promise<Highlight> 
     const highlight: Highlight = {
         ...values,
         id: createId(),
+        userId: requireUserId(),
         note: values.note ?? null,
         fileVersion:
             values.fileVersion ??

@@ -1,4 +1,5 @@
 import { ApiError } from '@/src/api/ApiError';
+import { sanitizeFileName } from '@/src/services/fileNames';
 import { getServices } from '@/src/services/registry';
 import { getTimestamp } from '@/src/sync/clock';
 import { createId } from '@/src/utils/ids';
@@ -41,8 +42,8 @@ export const useUploadJobs = (): UploadJob[] =>
 /** The stored file keeps its name, which the server uses when the paper has no readable title. */
 const storeFile = async (jobId: string, file: UploadFile): Promise<string> => {
     if (file.sizeBytes > MAX_FILE_SIZE_BYTES) throw new ApiError('file_too_large');
-    const baseName = file.name.replace(/\.pdf$/i, '').replace(/[\x00-\x1f/\\:"?#%]/g, ' ');
-    const localPath = `${getJobDirectory(jobId)}/${[...baseName].slice(0, 60).join('')}.pdf`;
+    const fileName = sanitizeFileName(`${file.name.replace(/\.pdf$/i, '')}.pdf`);
+    const localPath = `${getJobDirectory(jobId)}/${fileName}`;
     const { files } = getServices();
     if ('uri' in file) await files.importFile(file.uri, localPath);
     else await files.moveFile(file.path, localPath);

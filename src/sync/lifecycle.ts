@@ -25,16 +25,19 @@ export const onUserClosed = (listener: CloseListener): void => {
 
 export const getOpenUserId = (): string | null => openUser?.id ?? null;
 
+export const requireUserId = (): string => {
+    if (!openUser) throw new Error('requireUserId() was called while signed out');
+    return openUser.id;
+};
+
 /** Returns a signal that aborts when the user's data is closed, or `null` while signed out. */
 export const getUserSignal = (): AbortSignal | null => openUser?.abortController.signal ?? null;
 
 const getUserDirectory = (userId: string): string => `users/${userId}`;
 
 /** Returns a `FileStorage` path inside the directory that sign-out deletes. */
-export const getUserFilePath = (relativePath: string): string => {
-    if (!openUser) throw new Error(`No user is signed in: relativePath=${relativePath}`);
-    return `${getUserDirectory(openUser.id)}/${relativePath}`;
-};
+export const getUserFilePath = (relativePath: string): string =>
+    `${getUserDirectory(requireUserId())}/${relativePath}`;
 
 export const openUserData = async (userId: string): Promise<void> => {
     const tables = await readTables(userId);

@@ -22,3 +22,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 // An icon loads its font asynchronously and would update its state after a test has ended.
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);
+jest.mock('expo-crypto', () => ({
+    ...jest.requireActual('expo-crypto'),
+    randomUUID: () => jest.requireActual('crypto').randomUUID(),
+}));

@@ -1,0 +1,16 @@
+import type { RouteDefinition } from '../routing';
+import { accountRoutes } from './account';
+import { collectionRoutes } from './collections';
+import { documentRoutes } from './documents';
+import { highlightRoutes } from './highlights';
+import { sessionRoutes } from './session';
+import { threadRoutes } from './threads';
+
+export const ROUTES: RouteDefinition[] = [
+    ...accountRoutes,
+    ...collectionRoutes,
+    ...documentRoutes,
+    ...highlightRoutes,
+    ...sessionRoutes,
+    ...threadRoutes,
+];

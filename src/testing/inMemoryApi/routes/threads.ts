@@ -1,0 +1,3 @@
+import type { RouteDefinition } from '../routing';
+
+export const threadRoutes: RouteDefinition[] = [];
