@@ -7,13 +7,17 @@ from dataclasses import dataclass
 import numpy as np
 from numpy.typing import NDArray
 
-from pincite.retrieval.corpus import ParagraphSelection, SourceSize, TermPostings
+from pincite.retrieval.corpus import Corpus, LoadedSource, ParagraphSelection, SourceSize, TermPostings
 from pincite.retrieval.postings import OCCURRENCE_TYPE
+from pincite.retrieval.query import Query
 
 FloatArray = NDArray[np.float64]
 
 # A scope up to this size is read whole, which also finds paragraphs that lack the query's terms.
 MAX_FULL_SCAN_PARAGRAPHS = 400
+# With embeddings, so is a larger one that consists of a few sources.
+MAX_RERANKED_SOURCES = 5
+MAX_RERANKED_PARAGRAPHS = 1500
 CANDIDATE_PARAGRAPH_COUNT = 100
 PARAGRAPH_SATURATION = 0.5
 SOURCE_SATURATION = 1.5
@@ -35,6 +39,35 @@ class TermStatistics:
     occurrences: Mapping[str, Mapping[str, bytes]]
 
 
+@dataclass(frozen=True, slots=True)
+class Candidates:
+    query: Query
+    sources: Sequence[LoadedSource]
+    statistics: TermStatistics
+
+
+async def find_candidates(
+    corpus: Corpus,
+    query: Query,
+    source_keys: Sequence[str] | None = None,
+    embedding_model: str | None = None,
+) -> Candidates | None:
+    """Searches `source_keys`, or all of `corpus`. Returns None if there is nothing to rank."""
+    sizes = await corpus.get_sizes()
+    if source_keys is not None:
+        sizes = {key: sizes[key] for key in source_keys if key in sizes}
+    if not sizes or not query.terms:
+        return None
+    postings = await corpus.find_postings(query.terms, source_keys)
+    is_reranked = embedding_model is not None and len(sizes) <= MAX_RERANKED_SOURCES
+    scan_limit = MAX_RERANKED_PARAGRAPHS if is_reranked else MAX_FULL_SCAN_PARAGRAPHS
+    selection, statistics = _select_paragraphs(query.terms, sizes, postings, scan_limit)
+    sources = await corpus.load_paragraphs(selection, embedding_model)
+    if not any(paragraph.sentences for source in sources for paragraph in source.paragraphs):
+        return None
+    return Candidates(query, sources, statistics)
+
+
 def compute_idf(frequencies: FloatArray, total_count: int) -> FloatArray:
     return np.log1p((total_count - frequencies + 0.5) / (frequencies + 0.5))
 
@@ -44,10 +77,12 @@ def saturate_counts(counts: FloatArray, saturation: FloatArray | float) -> Float
     return counts / (counts + saturation)
 
 
-def select_candidates(
-    terms: Sequence[str], sizes: Mapping[str, SourceSize], postings: Sequence[TermPostings]
+def _select_paragraphs(
+    terms: Sequence[str],
+    sizes: Mapping[str, SourceSize],
+    postings: Sequence[TermPostings],
+    scan_limit: int,
 ) -> tuple[ParagraphSelection, TermStatistics]:
-    """Returns the paragraphs to rank. `sizes` must not be empty."""
     source_keys = list(sizes)
     paragraph_counts, lengths = np.array(list(sizes.values())).T
     # Paragraphs are numbered across the scope, source after source.
@@ -63,7 +98,7 @@ def select_candidates(
         source_term_counts[:, column] = np.bincount(paragraph_sources[numbers], counts, len(sizes))
     source_scores = _score_sources(source_term_counts, lengths)
 
-    if len(scores) <= MAX_FULL_SCAN_PARAGRAPHS:
+    if len(scores) <= scan_limit:
         selected = np.arange(len(scores))
     else:
         matched = np.flatnonzero(scores)
