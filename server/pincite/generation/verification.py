@@ -15,8 +15,9 @@ from pincite.models.document import Document
 from pincite.pdf.types import Box
 from pincite.retrieval.labels import format_document_label
 from pincite.retrieval.paragraphs import MAX_WEB_TEXT_LENGTH, build_web_source
-from pincite.retrieval.scope import Scope, build_searchable_filter
+from pincite.retrieval.scope import WHOLE_LIBRARY, build_searchable_filter
 from pincite.retrieval.types import CitationClaim, WebPage
+from pincite.scope import Scope
 
 CONTEXT_LENGTH = 200
 MAX_LABEL_LENGTH = 500
@@ -50,9 +51,7 @@ async def verify_citation(
     of `web_pages`, which are keyed by URL.
     """
     if claim.document_id is not None:
-        return await _verify_document_claim(
-            session, claim, user_id, scope or Scope(whole_library=True), n
-        )
+        return await _verify_document_claim(session, claim, user_id, scope or WHOLE_LIBRARY, n)
     page = web_pages.get(claim.url or "")
     return _verify_web_claim(claim, page, n) if page else None
 

@@ -7,7 +7,13 @@ from dataclasses import dataclass
 import numpy as np
 from numpy.typing import NDArray
 
-from pincite.retrieval.corpus import Corpus, LoadedSource, ParagraphSelection, SourceSize, TermPostings
+from pincite.retrieval.corpus import (
+    Corpus,
+    LoadedSource,
+    ParagraphSelection,
+    SourceSize,
+    TermPostings,
+)
 from pincite.retrieval.postings import OCCURRENCE_TYPE
 from pincite.retrieval.query import Query
 
@@ -29,7 +35,7 @@ class TermStatistics:
     """Where a query's terms occur. Each array's last axis follows the query's terms."""
 
     source_keys: list[str]
-    # The inverse paragraph frequency over the whole scope.
+    # The inverse paragraph frequency over the whole scope, times the term's weight.
     idf: FloatArray
     # Shape (source, term).
     source_term_counts: FloatArray
@@ -52,7 +58,7 @@ async def find_candidates(
     source_keys: Sequence[str] | None = None,
     embedding_model: str | None = None,
 ) -> Candidates | None:
-    """Searches `source_keys`, or all of `corpus`. Returns None if there is nothing to rank."""
+    """Searches `source_keys`, or all of `corpus`. Returns None without sources or terms."""
     sizes = await corpus.get_sizes()
     if source_keys is not None:
         sizes = {key: sizes[key] for key in source_keys if key in sizes}
@@ -61,10 +67,8 @@ async def find_candidates(
     postings = await corpus.find_postings(query.terms, source_keys)
     is_reranked = embedding_model is not None and len(sizes) <= MAX_RERANKED_SOURCES
     scan_limit = MAX_RERANKED_PARAGRAPHS if is_reranked else MAX_FULL_SCAN_PARAGRAPHS
-    selection, statistics = _select_paragraphs(query.terms, sizes, postings, scan_limit)
+    selection, statistics = _select_paragraphs(query, sizes, postings, scan_limit)
     sources = await corpus.load_paragraphs(selection, embedding_model)
-    if not any(paragraph.sentences for source in sources for paragraph in source.paragraphs):
-        return None
     return Candidates(query, sources, statistics)
 
 
@@ -78,12 +82,12 @@ def saturate_counts(counts: FloatArray, saturation: FloatArray | float) -> Float
 
 
 def _select_paragraphs(
-    terms: Sequence[str],
+    query: Query,
     sizes: Mapping[str, SourceSize],
     postings: Sequence[TermPostings],
     scan_limit: int,
 ) -> tuple[ParagraphSelection, TermStatistics]:
-    source_keys = list(sizes)
+    terms, source_keys = query.terms, list(sizes)
     paragraph_counts, lengths = np.array(list(sizes.values())).T
     # Paragraphs are numbered across the scope, source after source.
     offsets = np.cumsum(paragraph_counts) - paragraph_counts
@@ -91,6 +95,7 @@ def _select_paragraphs(
     matches = _count_matches(terms, postings, sizes, offsets)
 
     idf = compute_idf(np.array([len(numbers) for numbers, _ in matches]), len(paragraph_sources))
+    idf *= query.weights
     scores = np.zeros(len(paragraph_sources))
     source_term_counts = np.zeros((len(sizes), len(terms)))
     for column, (numbers, counts) in enumerate(matches):

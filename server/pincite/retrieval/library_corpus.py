@@ -16,11 +16,13 @@ from pincite.retrieval.corpus import LoadedSource, ParagraphSelection, SourceSiz
 from pincite.retrieval.labels import format_document_label
 from pincite.retrieval.paragraphs import join_chunks
 from pincite.retrieval.postings import SourceStatistics
-from pincite.retrieval.scope import Scope, build_searchable_filter
+from pincite.retrieval.scope import build_searchable_filter
 from pincite.retrieval.types import Source
+from pincite.scope import Scope
 
 # Above this, reading a term's postings for the whole library is faster than one probe a document.
 MAX_PROBED_DOCUMENTS = 200
+MAX_AUTHOR_SOURCES = 50
 
 
 class LibraryCorpus:
@@ -53,6 +55,18 @@ class LibraryCorpus:
             documents = await session.scalars(select(Document).where(Document.id.in_(document_ids)))
             sources = {document.id: _build_source(document) for document in documents}
         return [sources[document_id] for document_id in document_ids if document_id in sources]
+
+    async def find_author_sources(self, family_names: Sequence[str]) -> list[Source]:
+        first_author_words = func.string_to_array(func.lower(Document.authors[1]), " ")
+        names = literal([name.lower() for name in family_names], ARRAY(Text))
+        statement = (
+            select(Document)
+            .where(self._is_searchable, first_author_words.op("&&")(names))
+            .order_by(Document.added_at.desc(), Document.id)
+            .limit(MAX_AUTHOR_SOURCES)
+        )
+        async with self._session_factory() as session:
+            return [_build_source(document) for document in await session.scalars(statement)]
 
     async def find_postings(
         self, terms: Sequence[str], source_keys: Sequence[str] | None

@@ -5,9 +5,17 @@ from collections.abc import Sequence
 from urllib.parse import urlsplit
 
 from pincite.pdf.types import ChunkKind, ExtractedChunk
-from pincite.retrieval.types import Fragment, Paragraph, Source, SourceSentence, WebPage
+from pincite.retrieval.types import (
+    MAX_QUOTE_LENGTH,
+    Fragment,
+    Paragraph,
+    Source,
+    SourceSentence,
+    WebPage,
+)
 
 MAX_WEB_TEXT_LENGTH = 100_000
+MIN_CLAUSE_LENGTH = 40
 SENTENCE_BOUNDARY = re.compile(
     r"(?<!\bal\.)(?<!\be\.g\.)(?<!\bi\.e\.)(?<!\b[A-Z]\.)(?<=[.?!])\s+(?=[A-Z“\"])|(?<=[。？！])"
 )
@@ -34,12 +42,10 @@ def join_chunks(source: Source, index: int, chunks: Sequence[ExtractedChunk]) ->
     sentences: list[SourceSentence] = []
     for chunk in chunks:
         for position, sentence in enumerate(chunk.sentences):
-            fragments: tuple[Fragment, ...] = (
-                Fragment(chunk.page, chunk.text[sentence.start : sentence.end]),
-            )
-            if position == 0 and sentences:
-                fragments = sentences.pop().fragments + fragments
-            sentences.append(SourceSentence(fragments))
+            parts = _build_sentences(chunk.page, chunk.text[sentence.start : sentence.end])
+            if position == 0 and sentences and parts:
+                parts[0] = SourceSentence(sentences.pop().fragments + parts[0].fragments)
+            sentences += parts
     first = chunks[0]
     return Paragraph(
         source, index, first.kind, tuple(first.headings), first.is_section_start, tuple(sentences)
@@ -68,5 +74,25 @@ def build_web_paragraphs(page: WebPage) -> list[Paragraph]:
 
 
 def _split_sentences(line: str) -> tuple[SourceSentence, ...]:
-    texts = (" ".join(text.split()) for text in SENTENCE_BOUNDARY.split(line))
-    return tuple(SourceSentence((Fragment(None, text),)) for text in texts if text)
+    texts = SENTENCE_BOUNDARY.split(line)
+    return tuple(sentence for text in texts for sentence in _build_sentences(None, text))
+
+
+def _build_sentences(page: int | None, text: str) -> list[SourceSentence]:
+    """Returns `text` as one sentence, or as several clauses if it is too long for a quote."""
+    parts = []
+    text = " ".join(text.split())
+    while len(text) > MAX_QUOTE_LENGTH:
+        end = _find_clause_end(text)
+        parts.append(text[:end].strip())
+        text = text[end:].strip()
+    return [SourceSentence((Fragment(page, part),)) for part in [*parts, text] if part]
+
+
+def _find_clause_end(text: str) -> int:
+    limit = min(MAX_QUOTE_LENGTH, len(text) - MIN_CLAUSE_LENGTH)
+    for separator in ("; ", ": ", ", ", " "):
+        index = text.rfind(separator, MAX_QUOTE_LENGTH // 2, limit)
+        if index >= 0:
+            return index + len(separator)
+    return limit

@@ -1,23 +1,13 @@
-"""The part of a user's library that a question or a search covers."""
+"""SQL filters for the documents of a Scope."""
 
 from uuid import UUID
 
-from pydantic import Field
 from sqlalchemy import ColumnElement, and_, any_, literal, or_
 
 from pincite.models.document import Document, ProcessingStatus
-from pincite.schemas import RequestSchema
+from pincite.scope import Scope
 
-MAX_SCOPE_DOCUMENTS = 500
-
-
-class Scope(RequestSchema):
-    """The whole library, or else the union of `document_ids` and the collection."""
-
-    document_ids: list[UUID] = Field(default=[], max_length=MAX_SCOPE_DOCUMENTS)
-    collection_id: UUID | None = None
-    whole_library: bool = False
-    web: bool = False
+WHOLE_LIBRARY = Scope(document_ids=[], whole_library=True, web=False)
 
 
 def build_scope_filter(user_id: UUID, scope: Scope) -> ColumnElement[bool]:

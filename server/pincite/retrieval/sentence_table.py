@@ -8,7 +8,8 @@ import numpy as np
 
 from pincite.pdf.types import ChunkKind
 from pincite.retrieval.abbreviations import expand_abbreviations
-from pincite.retrieval.candidates import Candidates, FloatArray
+from pincite.retrieval.candidates import FloatArray
+from pincite.retrieval.corpus import LoadedSource
 from pincite.retrieval.terms import STOP_WORDS, split_words, stem_word
 from pincite.retrieval.types import Paragraph
 
@@ -34,13 +35,13 @@ def analyze_text(text: str) -> AnalyzedText:
 class SentenceTable:
     """One row per sentence, in reading order within each source."""
 
-    def __init__(self, candidates: Candidates) -> None:
+    def __init__(self, sources: Sequence[LoadedSource]) -> None:
         self.paragraphs: list[Paragraph] = []
         self.sentences: list[AnalyzedText] = []
         # With the source's abbreviations expanded.
         self.term_lists: list[list[str]] = []
         rows: list[tuple[int, int, int]] = []
-        for source_number, source in enumerate(candidates.sources):
+        for source_number, source in enumerate(sources):
             abbreviations = source.statistics.abbreviations
             for paragraph in source.paragraphs:
                 if paragraph.kind == ChunkKind.REFERENCE:
@@ -51,7 +52,7 @@ class SentenceTable:
                     self.term_lists.append(expand_abbreviations(analyzed.terms, abbreviations))
                     rows.append((source_number, len(self.paragraphs), position))
                 self.paragraphs.append(paragraph)
-        # For each row, its index in `candidates.sources`, `paragraphs` and its own paragraph.
+        # For each row, its index in `sources`, `paragraphs` and its own paragraph.
         columns = np.array(rows, np.int64).reshape(-1, 3).T
         self.source_numbers, self.paragraph_numbers, self.positions = columns
 

@@ -69,6 +69,16 @@ class Paragraph:
 
 
 @dataclass(frozen=True, slots=True)
+class SentenceRange:
+    """The sentences `[start, end)` of `paragraph`, with the `Passage.confidence` they earned."""
+
+    paragraph: Paragraph
+    start: int
+    end: int
+    confidence: float
+
+
+@dataclass(frozen=True, slots=True)
 class NumberedSentence:
     """A sentence that an engine can cite. `id` is unique within one Retriever."""
 
