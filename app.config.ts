@@ -54,6 +54,8 @@ const config: ExpoConfig = {
             monochromeImage: './assets/adaptive-icon-monochrome.png',
             backgroundColor: colors.light.primary,
         },
+        // React Native holds a wake lock while the answer service runs.
+        permissions: ['android.permission.WAKE_LOCK'],
         // Expo's template and libraries declare these; the app uses none of them.
         blockedPermissions: [
             'android.permission.READ_EXTERNAL_STORAGE',
@@ -63,6 +65,7 @@ const config: ExpoConfig = {
             'android.permission.USE_BIOMETRIC',
             'android.permission.USE_FINGERPRINT',
             'com.google.android.c2dm.permission.RECEIVE',
+            'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
         ],
     },
     plugins: [
