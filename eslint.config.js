@@ -32,7 +32,7 @@ module.exports = defineConfig([
     },
     {
         files: ['**/*.js'],
-        languageOptions: { globals: { __dirname: 'readonly' } },
+        languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
     },
     {
         files: ['**/*.{ts,tsx}'],

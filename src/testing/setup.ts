@@ -26,3 +26,8 @@ jest.mock('expo-crypto', () => ({
     ...jest.requireActual('expo-crypto'),
     randomUUID: () => jest.requireActual('crypto').randomUUID(),
 }));
+// @react-navigation/stack reads the deprecated InteractionManager, which warns once per test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
+    __esModule: true,
+    default: jest.fn(),
+}));

@@ -1,7 +1,3 @@
-import type { AppRoute } from '@/src/navigation/types';
-
 export type AuthParamList = {
     SignIn: undefined;
 };
-
-export const authRoutes: AppRoute[] = [];

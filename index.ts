@@ -1,0 +1,4 @@
+import { createDeviceServices } from '@/src/services/deviceServices';
+import { startApp } from '@/src/startApp';
+
+startApp(createDeviceServices());

@@ -1,0 +1,13 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Header from '@/src/components/headers/Header';
+import Screen from '@/src/components/layout/Screen';
+
+const LibraryScreen: React.FC = () => {
+    const { t } = useTranslation();
+
+    return <Screen header={<Header title={t('tabs.Library')} />} />;
+};
+
+export default LibraryScreen;

@@ -1,0 +1,2 @@
+/** Runs while a user is signed in, inside the navigation container. */
+export function useShareEffects(): void {}
