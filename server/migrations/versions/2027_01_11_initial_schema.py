@@ -256,6 +256,31 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
     op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("question", "passage", name="threadpurpose", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("scope", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("message_count", sa.Integer(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sync_cursor", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("threads_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("threads_pkey")),
+    )
+    op.create_index(
+        op.f("ix_threads_user_id_sync_cursor"), "threads", ["user_id", "sync_cursor"], unique=False
+    )
+    op.create_table(
         "chunks",
         sa.Column("document_id", sa.Uuid(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
@@ -364,6 +389,85 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "user", "assistant", "clarify", name="messagerole", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "streaming",
+                "stopped",
+                "complete",
+                "error",
+                name="messagestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("content", sa.Text(), nullable=False),
+        sa.Column("reply_to", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("citations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "search", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("options", sa.ARRAY(sa.Text()), nullable=True),
+        sa.Column("option_document_ids", sa.ARRAY(sa.Uuid()), nullable=True),
+        sa.Column(
+            "error_code",
+            sa.Enum(
+                "model_unavailable",
+                "model_timeout",
+                "context_overflow",
+                "answer_truncated",
+                "answer_failed",
+                name="answererrorcode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("credits_used", sa.Integer(), nullable=False),
+        sa.Column("model_token_count", sa.Integer(), nullable=False),
+        sa.Column("question", sa.Text(), nullable=False),
+        sa.Column(
+            "scope", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("may_clarify", sa.Boolean(), nullable=False),
+        sa.Column("generation", sa.Integer(), nullable=False),
+        sa.Column("event_count", sa.Integer(), nullable=False),
+        sa.Column("is_claimed", sa.Boolean(), nullable=False),
+        sa.Column("heartbeat_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("restart_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("messages_thread_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("messages_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("messages_pkey")),
+        sa.UniqueConstraint("reply_to", name=op.f("messages_reply_to_key")),
+        sa.UniqueConstraint("thread_id", "position", name=op.f("messages_thread_id_position_key")),
+    )
+    op.create_index(
+        op.f("ix_messages_status"),
+        "messages",
+        ["status"],
+        unique=False,
+        postgresql_where=sa.text("status = 'streaming'"),
+    )
+    op.create_index(op.f("ix_messages_user_id"), "messages", ["user_id"], unique=False)
+    op.create_table(
         "postings",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("term", sa.Text(collation="C"), nullable=False),
@@ -383,6 +487,13 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_postings_document_id"), table_name="postings")
     op.drop_table("postings")
+    op.drop_index(op.f("ix_messages_user_id"), table_name="messages")
+    op.drop_index(
+        op.f("ix_messages_status"),
+        table_name="messages",
+        postgresql_where=sa.text("status = 'streaming'"),
+    )
+    op.drop_table("messages")
     op.drop_index(op.f("ix_highlights_user_id_sync_cursor"), table_name="highlights")
     op.drop_index(op.f("ix_highlights_document_id"), table_name="highlights")
     op.drop_table("highlights")
@@ -394,6 +505,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("embedding_model IS NULL"),
     )
     op.drop_table("chunks")
+    op.drop_index(op.f("ix_threads_user_id_sync_cursor"), table_name="threads")
+    op.drop_table("threads")
     op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
     op.drop_table("purchases")
     op.drop_index(op.f("ix_identities_user_id"), table_name="identities")

@@ -44,6 +44,13 @@ class Reference:
 
 
 @dataclass(frozen=True, slots=True)
+class Statement:
+    """Parts that are sent as one delta, so that a Stop cannot separate them."""
+
+    parts: tuple[Text | Reference, ...]
+
+
+@dataclass(frozen=True, slots=True)
 class Progress:
     stage: Literal["searching", "reading", "writing"]
     passage_count: int = 0
@@ -51,12 +58,12 @@ class Progress:
 
 @dataclass(frozen=True, slots=True)
 class Usage:
-    """Tokens that a model server reported, to be added to those of earlier Usage parts."""
+    """The model tokens to charge for this run so far. It replaces any earlier Usage."""
 
     token_count: int
 
 
-AnswerPart = Text | Reference | Progress | Usage
+AnswerPart = Text | Reference | Statement | Progress | Usage
 
 
 class AnswerEngine(Protocol):
