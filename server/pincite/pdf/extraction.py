@@ -1,33 +1,41 @@
-"""Reads a PDF's text, geometry and metadata."""
+"""Combines the pages of a PDF into its chunks, page labels and metadata."""
 
-import io
-import re
 from pathlib import Path
 
-from pincite.pdf.files import open_pdf
-from pincite.pdf.types import ChunkKind, ExtractedChunk, ExtractedDocument, PaperMetadata, Sentence
+from pincite.pdf.chunks import build_chunk
+from pincite.pdf.files import count_pages, open_pdf
+from pincite.pdf.headings import measure_body_style
+from pincite.pdf.layout import Page
+from pincite.pdf.margins import find_content_blocks, find_page_labels
+from pincite.pdf.normalization import build_vocabulary
+from pincite.pdf.pages import read_pages, render_thumbnail
+from pincite.pdf.paragraphs import classify_blocks, join_paragraphs
+from pincite.pdf.reading_order import order_blocks
+from pincite.pdf.types import ExtractedDocument, PaperMetadata
+
+
+def assemble_document(path: Path, pages: list[Page]) -> ExtractedDocument:
+    items = [
+        (page, block)
+        for page, blocks in zip(pages, find_content_blocks(pages), strict=True)
+        for block in order_blocks(blocks)
+    ]
+    body = measure_body_style([block for _, block in items])
+    vocabulary = build_vocabulary(line.text for _, block in items for line in block.lines)
+    with open_pdf(path) as pdf:
+        metadata = PaperMetadata(title=pdf.get_metadata_value("Title") or None)
+    paragraphs = join_paragraphs(classify_blocks(items, body, []))
+    return ExtractedDocument(
+        page_count=len(pages),
+        page_labels=find_page_labels(pages),
+        chunks=[build_chunk(paragraph, vocabulary) for paragraph in paragraphs],
+        metadata=metadata,
+        thumbnail_jpeg=render_thumbnail(path),
+        ocr_pages=[page.number for page in pages if page.needs_ocr],
+    )
 
 
 def extract_document(path: Path) -> ExtractedDocument:
-    chunks, ocr_pages = [], []
-    with open_pdf(path) as pdf:
-        for number, page in enumerate(pdf, start=1):
-            width, height = page.get_size()
-            text_page = page.get_textpage()
-            text = re.sub(r"[\s\x00-\x1f\ufffe]", " ", text_page.get_text_range())
-            sentences = []
-            for match in re.finditer(r"\S.{0,398}?(?:[.?!](?= )|$)|\S.{0,399}", text):
-                count = text_page.count_rects(match.start(), len(match[0]))
-                boxes = [
-                    (left / width, 1 - top / height, right / width, 1 - bottom / height)
-                    for left, bottom, right, top in map(text_page.get_rect, range(count))
-                ]
-                sentences.append(Sentence(match.start(), match.end(), boxes))
-            if sentences:
-                chunks.append(ExtractedChunk(number, text, ChunkKind.BODY, sentences, [], False))
-            else:
-                ocr_pages.append(number)
-        thumbnail = io.BytesIO()
-        pdf[0].render(scale=320 / max(pdf[0].get_size())).to_pil().save(thumbnail, "JPEG")
-        metadata = PaperMetadata(title=pdf.get_metadata_value("Title") or None)
-        return ExtractedDocument(len(pdf), None, chunks, metadata, thumbnail.getvalue(), ocr_pages)
+    """Extracts in the calling process. `PdfProcessor` does the same in child processes."""
+    pages = read_pages(path, range(count_pages(path)))
+    return assemble_document(path, pages)

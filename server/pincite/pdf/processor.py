@@ -1,16 +1,21 @@
 """The asynchronous entry point to everything that parses or writes a PDF."""
 
+import math
 import tempfile
 from collections.abc import Awaitable, Callable, Sequence
 from pathlib import Path
 
 from pincite.pdf import extraction, files, location, ocr, typesetting
 from pincite.pdf.errors import PdfErrorCode
+from pincite.pdf.pages import read_pages
 from pincite.pdf.pool import IsolatedPool, map_concurrently
 from pincite.pdf.types import Article, ExtractedDocument, TextLocation
 
 PARSER_TIMEOUT_SECONDS = 60
 PARSER_MEMORY_LIMIT_BYTES = 1024**3
+# Each batch loads the fonts again; a long batch would delay other documents.
+MIN_BATCH_PAGE_COUNT = 2
+MAX_BATCH_PAGE_COUNT = 25
 OCR_TIMEOUT_SECONDS = 300
 OCR_MEMORY_LIMIT_BYTES = 2 * 1024**3
 
@@ -46,7 +51,18 @@ class PdfProcessor:
         return await self._parser_pool.run_function(files.count_pages, path)
 
     async def extract_document(self, path: Path) -> ExtractedDocument:
-        return await self._parser_pool.run_function(extraction.extract_document, path)
+        """Reads ranges of pages in parallel, then combines them."""
+        run_function = self._parser_pool.run_function
+        indexes = range(await self.count_pages(path))
+        batch_size = math.ceil(len(indexes) / self._process_count)
+        batch_size = min(max(batch_size, MIN_BATCH_PAGE_COUNT), MAX_BATCH_PAGE_COUNT)
+        batches = await map_concurrently(
+            lambda start: run_function(read_pages, path, indexes[start : start + batch_size]),
+            indexes[::batch_size],
+            self._process_count,
+        )
+        pages = [page for batch in batches for page in batch]
+        return await run_function(extraction.assemble_document, path, pages)
 
     async def add_text_layer(
         self,

@@ -1,0 +1,128 @@
+"""Joins the segments of a row into a line, without line numbers and never across a gutter."""
+
+from collections import Counter
+from dataclasses import replace
+from itertools import pairwise
+
+from pincite.pdf.layout import Line
+
+MIN_LINE_NUMBER_COUNT = 6
+MIN_PROSE_LENGTH = 28
+MIN_COLUMN_LINE_COUNT = 4
+# Distances are multiples of the font size.
+MAX_BASELINE_SHIFT = 0.6
+MIN_CELL_GAP = 1.4
+MAX_INDENT = 2.5
+
+
+def is_prose(segment: Line) -> bool:
+    return len(segment.text) >= MIN_PROSE_LENGTH
+
+
+def drop_first_word(segment: Line) -> Line:
+    return replace(
+        segment,
+        text=segment.text.partition(" ")[2],
+        word_lefts=segment.word_lefts[1:],
+        word_rights=segment.word_rights[1:],
+        left=segment.word_lefts[1],
+    )
+
+
+def find_line_numbers(segments: list[Line]) -> set[int]:
+    """Returns the stream indexes of evenly increasing numbers that lie outside the text."""
+    numbered = [
+        (segment, int(word))
+        for segment in segments
+        if (word := segment.text.partition(" ")[0]).isdecimal() and len(word) <= 5
+    ]
+    if len(numbered) < MIN_LINE_NUMBER_COUNT:
+        return set()
+    text_spans = [
+        (segment.word_lefts[segment.text.partition(" ")[0].isdecimal()], segment.right)
+        for segment in segments
+        if is_prose(segment) and " " in segment.text
+    ]
+    if len(text_spans) < MIN_COLUMN_LINE_COUNT:
+        return set()
+    # Running headers may reach into the margin, so the outermost tenth is ignored.
+    outlier_count = len(text_spans) // 10
+    text_left = sorted(left for left, _ in text_spans)[outlier_count]
+    text_right = sorted(right for _, right in text_spans)[-1 - outlier_count]
+    indexes: set[int] = set()
+    for column in (
+        [item for item in numbered if item[0].word_rights[0] < text_left],
+        [item for item in numbered if item[0].left > text_right],
+    ):
+        column.sort(key=lambda item: item[0].baseline)
+        steps = Counter(second[1] - first[1] for first, second in pairwise(column))
+        is_even = max(steps[1], steps[5]) >= 0.7 * len(column)
+        if len(column) >= MIN_LINE_NUMBER_COUNT and is_even:
+            indexes.update(segment.stream_index for segment, _ in column)
+    return indexes
+
+
+def remove_line_numbers(segments: list[Line]) -> list[Line]:
+    indexes = find_line_numbers(segments)
+    return [
+        drop_first_word(segment) if segment.stream_index in indexes else segment
+        for segment in segments
+        if segment.stream_index not in indexes or " " in segment.text
+    ]
+
+
+def find_column_lefts(segments: list[Line]) -> list[int]:
+    counts = Counter(round(segment.left / 4) * 4 for segment in segments if is_prose(segment))
+    return [left for left, count in counts.items() if count >= MIN_COLUMN_LINE_COUNT]
+
+
+def continues_row(previous: Line, segment: Line, column_lefts: list[int]) -> bool:
+    size = min(previous.font_size, segment.font_size)
+    gap = segment.left - previous.right
+    if (
+        previous.turn_count != segment.turn_count
+        or abs(previous.baseline - segment.baseline) > MAX_BASELINE_SHIFT * size
+        or gap < -size
+    ):
+        return False
+    # A list marker or a section number stays with its text.
+    if len(previous.text) <= 6 and gap < MAX_INDENT * size:
+        return True
+    return not any(
+        previous.right < left and -4 <= segment.left - left <= MAX_INDENT * size
+        for left in column_lefts
+    )
+
+
+def join_segments(segments: list[Line]) -> Line:
+    if len(segments) == 1:
+        return segments[0]
+    longest = max(segments, key=lambda segment: len(segment.text))
+    return replace(
+        longest,
+        text=" ".join(segment.text for segment in segments),
+        word_lefts=[left for segment in segments for left in segment.word_lefts],
+        word_rights=[right for segment in segments for right in segment.word_rights],
+        left=segments[0].left,
+        top=min(segment.top for segment in segments),
+        right=max(segment.right for segment in segments),
+        bottom=max(segment.bottom for segment in segments),
+        stream_index=segments[0].stream_index,
+        cell_count=1
+        + sum(
+            second.left - first.right > MIN_CELL_GAP * longest.font_size
+            for first, second in pairwise(segments)
+        ),
+    )
+
+
+def build_lines(segments: list[Line]) -> list[Line]:
+    segments = remove_line_numbers(segments)
+    column_lefts = find_column_lefts(segments)
+    rows: list[list[Line]] = []
+    for segment in segments:
+        if rows and continues_row(rows[-1][-1], segment, column_lefts):
+            rows[-1].append(segment)
+        else:
+            rows.append([segment])
+    return [join_segments(row) for row in rows]
