@@ -120,7 +120,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("authors", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("authors", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column(
             "structured_authors",
             postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
@@ -150,7 +150,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("collection_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("collection_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("merged_into_id", sa.Uuid(), nullable=True),
         sa.Column("added_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("file_key", sa.Text(), nullable=True),
@@ -160,7 +160,7 @@ def upgrade() -> None:
         sa.Column("file_sha256", sa.Text(), nullable=True),
         sa.Column("is_abstract_only", sa.Boolean(), nullable=False),
         sa.Column("page_count", sa.Integer(), nullable=False),
-        sa.Column("page_labels", sa.ARRAY(sa.Text()), nullable=True),
+        sa.Column("page_labels", postgresql.ARRAY(sa.Text()), nullable=True),
         sa.Column("thumbnail_jpeg", sa.LargeBinary(), nullable=True),
         sa.Column(
             "processing",
@@ -195,6 +195,10 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("documents_pkey")),
     )
+    op.create_index(op.f("ix_documents_file_key"), "documents", ["file_key"], unique=False)
+    op.create_index(
+        op.f("ix_documents_original_file_key"), "documents", ["original_file_key"], unique=False
+    )
     op.create_index(
         op.f("ix_documents_pending_step"),
         "documents",
@@ -223,9 +227,8 @@ def upgrade() -> None:
             sa.Enum("apple", "google", name="identityprovider", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=True),
         sa.Column("refresh_token", sa.Text(), nullable=True),
-        sa.Column("client_id", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("identities_user_id_fkey"), ondelete="CASCADE"
         ),
@@ -302,7 +305,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("text", sa.Text(), nullable=False),
-        sa.Column("headings", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("headings", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("is_section_start", sa.Boolean(), nullable=False),
         sa.Column("sentences", sa.JSON(), nullable=False),
         sa.Column("embedding", sa.ARRAY(sa.REAL()), nullable=True),
@@ -421,8 +424,8 @@ def upgrade() -> None:
         sa.Column(
             "search", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
         ),
-        sa.Column("options", sa.ARRAY(sa.Text()), nullable=True),
-        sa.Column("option_document_ids", sa.ARRAY(sa.Uuid()), nullable=True),
+        sa.Column("options", postgresql.ARRAY(sa.Text()), nullable=True),
+        sa.Column("option_document_ids", postgresql.ARRAY(sa.Uuid()), nullable=True),
         sa.Column(
             "error_code",
             sa.Enum(
@@ -518,6 +521,8 @@ def downgrade() -> None:
         table_name="documents",
         postgresql_where=sa.text("pending_step IS NOT NULL"),
     )
+    op.drop_index(op.f("ix_documents_original_file_key"), table_name="documents")
+    op.drop_index(op.f("ix_documents_file_key"), table_name="documents")
     op.drop_table("documents")
     op.drop_index(op.f("ix_credit_entries_user_id_id"), table_name="credit_entries")
     op.drop_index(op.f("ix_credit_entries_message_id"), table_name="credit_entries")

@@ -40,7 +40,6 @@ class Identity(OwnedRecord):
     __table_args__ = (UniqueConstraint("provider", "subject"), Index(None, "user_id"))
 
     provider: Mapped[IdentityProvider]
-    subject: Mapped[str]
+    subject: Mapped[str | None]
     # Apple requires this token to be revoked when the account is deleted.
     refresh_token: Mapped[str | None]
-    client_id: Mapped[str]

@@ -63,11 +63,11 @@ class Document(SyncedRecord):
     added_at: Mapped[Timestamp]
 
     # The served file. `file_version` is 0 until there is one, and grows with each replacement.
-    file_key: Mapped[str | None]
+    file_key: Mapped[str | None] = mapped_column(index=True)
     file_version: Mapped[int] = mapped_column(default=0)
     file_size_bytes: Mapped[int] = mapped_column(BigInteger, default=0)
     # The file as it was received, before OCR, and its hash.
-    original_file_key: Mapped[str | None]
+    original_file_key: Mapped[str | None] = mapped_column(index=True)
     file_sha256: Mapped[str | None]
     is_abstract_only: Mapped[bool] = mapped_column(default=False)
     page_count: Mapped[int] = mapped_column(default=0)

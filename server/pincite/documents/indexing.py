@@ -1,0 +1,90 @@
+"""The steps that make a stored PDF searchable."""
+
+import asyncio
+
+from pincite.context import Context
+from pincite.documents.files import measure_file, store_file
+from pincite.documents.steps import (
+    enqueue_step,
+    finish_processing,
+    lock_claimed_document,
+    schedule_step,
+)
+from pincite.jobs import Queue
+from pincite.models.document import Document, DocumentSource, ProcessingStatus, ProcessingStep
+from pincite.pdf.types import PaperMetadata
+from pincite.retrieval.index import replace_index
+
+# The record of any other source comes from an index or a bibliography, and is better than a PDF's.
+SOURCES_WITHOUT_METADATA = {DocumentSource.UPLOAD, DocumentSource.SCAN}
+
+
+def apply_pdf_metadata(document: Document, metadata: PaperMetadata) -> None:
+    """Stores what the PDF says about itself, except in fields that the user has edited."""
+    values = {
+        "title": metadata.title,
+        "authors": metadata.authors,
+        "year": metadata.year,
+        "venue": metadata.venue,
+        "volume": metadata.volume,
+        "pages": metadata.pages,
+        "doi": metadata.doi,
+        "external_id": metadata.arxiv_id and f"arxiv:{metadata.arxiv_id}",
+    }
+    for name, value in values.items():
+        is_replaceable = document.source in SOURCES_WITHOUT_METADATA or not getattr(document, name)
+        if value and is_replaceable and name not in document.field_edit_times:
+            setattr(document, name, value)
+
+
+async def index_document(context: Context, claimed: Document) -> None:
+    assert claimed.file_key
+    async with context.storage.download_file(claimed.file_key) as path:
+        extracted = await context.pdf.extract_document(path)
+    needs_ocr = bool(extracted.ocr_pages) and claimed.file_key == claimed.original_file_key
+
+    async with context.sessions.begin() as session:
+        # The index is written before the user's row is locked, as a long paper takes seconds.
+        if not needs_ocr:
+            await replace_index(session, claimed, extracted.chunks)
+        _, document = await lock_claimed_document(session, claimed)
+        document.page_count, document.page_labels = extracted.page_count, extracted.page_labels
+        document.thumbnail_jpeg = extracted.thumbnail_jpeg
+        if needs_ocr:
+            document.ocr_pages = extracted.ocr_pages
+            schedule_step(document, ProcessingStep.OCR)
+        else:
+            apply_pdf_metadata(document, extracted.metadata)
+            finish_processing(document, ProcessingStatus.READY)
+    await enqueue_step(context, document)
+    if document.file_version > 1:
+        await context.jobs.enqueue(Queue.GENERAL, "relocate_highlights")
+
+
+async def recognize_document_text(context: Context, claimed: Document) -> None:
+    """Replaces the served file with a copy that has a text layer. The original is kept."""
+
+    async def save_progress(done_count: int, total_count: int) -> None:
+        async with context.sessions.begin() as session:
+            _, document = await lock_claimed_document(session, claimed)
+            document.progress = max(document.progress or 0, done_count / total_count)
+
+    assert claimed.file_key
+    await save_progress(0, len(claimed.ocr_pages))
+    async with context.storage.download_file(claimed.file_key) as path:
+        output_path = path.with_name("recognized.pdf")
+        await context.pdf.add_text_layer(
+            path, output_path, claimed.ocr_pages, context.settings.ocr_languages, save_progress
+        )
+        size_bytes, _ = await asyncio.to_thread(measure_file, output_path)
+        key = await store_file(context, claimed.user_id, output_path)
+
+    async with context.sessions.begin() as session:
+        user, document = await lock_claimed_document(session, claimed)
+        # The upload was accepted, so its text layer is not refused at the storage limit.
+        if document.deleted_at is None:
+            user.storage_bytes += size_bytes - document.file_size_bytes
+        document.file_key, document.file_size_bytes = key, size_bytes
+        document.file_version += 1
+        schedule_step(document, ProcessingStep.INDEX)
+    await enqueue_step(context, document)

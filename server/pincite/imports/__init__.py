@@ -1,0 +1,1 @@
+"""Import of BibTeX and RIS libraries."""

@@ -1,0 +1,3 @@
+from pincite.jobs import Job
+
+JOBS: list[Job] = []
