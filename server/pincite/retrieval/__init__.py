@@ -1,0 +1,1 @@
+"""Indexes papers and ranks their passages."""

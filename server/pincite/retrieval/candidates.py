@@ -25,6 +25,7 @@ MAX_FULL_SCAN_PARAGRAPHS = 400
 MAX_RERANKED_SOURCES = 5
 MAX_RERANKED_PARAGRAPHS = 1500
 CANDIDATE_PARAGRAPH_COUNT = 100
+PARAGRAPHS_PER_SOURCE = 4
 PARAGRAPH_SATURATION = 0.5
 SOURCE_SATURATION = 1.5
 SOURCE_LENGTH_NORMALIZATION = 0.6
@@ -57,8 +58,12 @@ async def find_candidates(
     query: Query,
     source_keys: Sequence[str] | None = None,
     embedding_model: str | None = None,
+    per_source: bool = False,
 ) -> Candidates | None:
-    """Searches `source_keys`, or all of `corpus`. Returns None without sources or terms."""
+    """Searches `source_keys`, or all of `corpus`. Returns None without sources or terms.
+
+    With `per_source`, no source can fill the candidates on its own.
+    """
     sizes = await corpus.get_sizes()
     if source_keys is not None:
         sizes = {key: sizes[key] for key in source_keys if key in sizes}
@@ -67,7 +72,7 @@ async def find_candidates(
     postings = await corpus.find_postings(query.terms, source_keys)
     is_reranked = embedding_model is not None and len(sizes) <= MAX_RERANKED_SOURCES
     scan_limit = MAX_RERANKED_PARAGRAPHS if is_reranked else MAX_FULL_SCAN_PARAGRAPHS
-    selection, statistics = _select_paragraphs(query, sizes, postings, scan_limit)
+    selection, statistics = _select_paragraphs(query, sizes, postings, scan_limit, per_source)
     sources = await corpus.load_paragraphs(selection, embedding_model)
     return Candidates(query, sources, statistics)
 
@@ -86,6 +91,7 @@ def _select_paragraphs(
     sizes: Mapping[str, SourceSize],
     postings: Sequence[TermPostings],
     scan_limit: int,
+    per_source: bool,
 ) -> tuple[ParagraphSelection, TermStatistics]:
     terms, source_keys = query.terms, list(sizes)
     paragraph_counts, lengths = np.array(list(sizes.values())).T
@@ -108,7 +114,15 @@ def _select_paragraphs(
     else:
         matched = np.flatnonzero(scores)
         totals = scores[matched] + source_scores[paragraph_sources[matched]]
-        selected = matched[np.argsort(-totals, kind="stable")[:CANDIDATE_PARAGRAPH_COUNT]]
+        ranked = matched[np.argsort(-totals, kind="stable")]
+        if per_source:
+            ranked = ranked[
+                np.argsort(
+                    _rank_in_group(paragraph_sources[ranked]) >= PARAGRAPHS_PER_SOURCE,
+                    kind="stable",
+                )
+            ]
+        selected = ranked[:CANDIDATE_PARAGRAPH_COUNT]
     selection: defaultdict[str, list[int]] = defaultdict(list)
     for number in np.sort(selected):
         row = paragraph_sources[number]
@@ -121,6 +135,14 @@ def _select_paragraphs(
                 occurrences[key][term] = packed
     statistics = TermStatistics(source_keys, idf, source_term_counts, source_scores, occurrences)
     return dict(selection), statistics
+
+
+def _rank_in_group(groups: NDArray[np.int64]) -> NDArray[np.int64]:
+    """Returns, for each item of `groups`, the number of equal items before it."""
+    order = np.argsort(groups, kind="stable")
+    ranks = np.empty_like(order)
+    ranks[order] = np.arange(len(order)) - np.searchsorted(groups[order], groups[order])
+    return ranks
 
 
 def _count_matches(

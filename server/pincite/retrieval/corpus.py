@@ -41,8 +41,8 @@ class Corpus(Protocol):
 
     async def load_sources(self, source_keys: Sequence[str]) -> list[Source]: ...
 
-    async def find_author_sources(self, family_names: Sequence[str]) -> list[Source]:
-        """Returns the sources whose first author has one of `family_names` as a name."""
+    async def find_named_sources(self, family_names: Sequence[str], text: str) -> list[Source]:
+        """Returns the sources whose first author is in `family_names` or title is in `text`."""
 
     async def find_postings(
         self, terms: Sequence[str], source_keys: Sequence[str] | None
@@ -73,10 +73,15 @@ class MemoryCorpus:
     async def load_sources(self, source_keys: Sequence[str]) -> list[Source]:
         return [self._paragraphs[key][0].source for key in source_keys if key in self._paragraphs]
 
-    async def find_author_sources(self, family_names: Sequence[str]) -> list[Source]:
+    async def find_named_sources(self, family_names: Sequence[str], text: str) -> list[Source]:
         names = {name.lower() for name in family_names}
         sources = await self.load_sources(list(self._paragraphs))
-        return [source for source in sources if names.intersection(source.label.lower().split())]
+        return [
+            source
+            for source in sources
+            if names.intersection(source.label.lower().split())
+            or source.title.lower() in text.lower()
+        ]
 
     async def find_postings(
         self, terms: Sequence[str], source_keys: Sequence[str] | None
@@ -117,9 +122,9 @@ class CombinedCorpus:
         sources = await self._first.load_sources(source_keys)
         return sources + await self._second.load_sources(source_keys)
 
-    async def find_author_sources(self, family_names: Sequence[str]) -> list[Source]:
-        sources = await self._first.find_author_sources(family_names)
-        return sources + await self._second.find_author_sources(family_names)
+    async def find_named_sources(self, family_names: Sequence[str], text: str) -> list[Source]:
+        sources = await self._first.find_named_sources(family_names, text)
+        return sources + await self._second.find_named_sources(family_names, text)
 
     async def find_postings(
         self, terms: Sequence[str], source_keys: Sequence[str] | None

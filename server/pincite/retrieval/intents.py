@@ -80,7 +80,7 @@ ASPECT_WORDS = {
         r"sample sizes?|samples?$|how (?:large|big) (?:is|was) the sample|(?:who )?took part"
         r"|(?:how many|who were the|number of) (?:people|participants|subjects)|participants$"
     ),
-    Aspect.RESULTS: compile_words(r"results?|findings?|outcomes?|(?<!^)find|found"),
+    Aspect.RESULTS: compile_words(r"results?|findings?|outcomes?|effects?$|(?<!^)find|found"),
     Aspect.LIMITATIONS: compile_words(
         r"limitations?|limits|weakness(?:es)?|caveats?|shortcomings?|drawbacks?"
     ),
@@ -103,7 +103,7 @@ def classify_question(question: str) -> Intent:
     if COMPARISON_COMMAND.search(text) or (
         COMPARISON_WORD.search(text) and SEVERAL_PAPERS.search(text)
     ):
-        return Intent(IntentKind.COMPARISON, remainder, aspects or SUMMARY_ASPECTS[1:3])
+        return Intent(IntentKind.COMPARISON, remainder, aspects)
     if WHICH_PAPERS.search(text):
         return Intent(IntentKind.WHICH_PAPERS, remove_filler(WHICH_PAPERS.sub(" ", text)))
     if SUMMARY.search(text):

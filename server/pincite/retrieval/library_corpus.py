@@ -22,7 +22,7 @@ from pincite.scope import Scope
 
 # Above this, reading a term's postings for the whole library is faster than one probe a document.
 MAX_PROBED_DOCUMENTS = 200
-MAX_AUTHOR_SOURCES = 50
+MAX_NAMED_SOURCES = 50
 
 
 class LibraryCorpus:
@@ -56,14 +56,15 @@ class LibraryCorpus:
             sources = {document.id: _build_source(document) for document in documents}
         return [sources[document_id] for document_id in document_ids if document_id in sources]
 
-    async def find_author_sources(self, family_names: Sequence[str]) -> list[Source]:
+    async def find_named_sources(self, family_names: Sequence[str], text: str) -> list[Source]:
         first_author_words = func.string_to_array(func.lower(Document.authors[1]), " ")
         names = literal([name.lower() for name in family_names], ARRAY(Text))
+        has_title = func.strpos(func.lower(text), func.lower(Document.title)) > 0
         statement = (
             select(Document)
-            .where(self._is_searchable, first_author_words.op("&&")(names))
+            .where(self._is_searchable, first_author_words.bool_op("&&")(names) | has_title)
             .order_by(Document.added_at.desc(), Document.id)
-            .limit(MAX_AUTHOR_SOURCES)
+            .limit(MAX_NAMED_SOURCES)
         )
         async with self._session_factory() as session:
             return [_build_source(document) for document in await session.scalars(statement)]

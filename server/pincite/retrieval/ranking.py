@@ -44,6 +44,23 @@ def rank_candidates(
     return Ranking(ranges, ranges[0].confidence > 0.25)
 
 
+def rank_mentions(candidates: Candidates) -> list[SentenceRange]:
+    """Returns each source's best sentence among those that hold most of the query."""
+    table = SentenceTable(candidates.sources)
+    if not table:
+        return []
+    features = compute_features(candidates, table)
+    scores = sum(weight * features[name] for name, weight in WEIGHTS["sentence"].items())
+    coverages = features["sentence_coverage"]
+    ranges: dict[int, SentenceRange] = {}
+    for row in np.argsort(-scores, kind="stable"):
+        if coverages[row] >= 0.5:
+            position = int(table.positions[row])
+            found = SentenceRange(table.get_paragraph(row), position, position + 1, coverages[row])
+            ranges.setdefault(table.source_numbers[row], found)
+    return list(ranges.values())
+
+
 def select_windows(table: SentenceTable, probabilities: FloatArray) -> Iterator[tuple[int, int]]:
     """Yields quotable row ranges, each holding the most probability that is still uncovered."""
     lengths = np.array([len(sentence.text) + 1.0 for sentence in table.sentences])

@@ -14,7 +14,7 @@ from pincite.retrieval.corpus import CombinedCorpus, Corpus, LoadedSource, Memor
 from pincite.retrieval.intents import classify_question
 from pincite.retrieval.paragraphs import build_web_paragraphs
 from pincite.retrieval.query import Query, parse_query
-from pincite.retrieval.ranking import Ranking, rank_candidates
+from pincite.retrieval.ranking import Ranking, rank_candidates, rank_mentions
 from pincite.retrieval.sentence_registry import SentenceRegistry
 from pincite.retrieval.types import (
     MAX_QUOTE_SENTENCES,
@@ -76,8 +76,8 @@ class Retriever:
     async def load_sources(self, source_keys: Sequence[str]) -> list[Source]:
         return await self._corpus.load_sources(source_keys)
 
-    async def find_author_sources(self, family_names: Sequence[str]) -> list[Source]:
-        return await self._corpus.find_author_sources(family_names)
+    async def find_named_sources(self, family_names: Sequence[str], text: str) -> list[Source]:
+        return await self._corpus.find_named_sources(family_names, text)
 
     async def search_passages(
         self,
@@ -95,8 +95,22 @@ class Retriever:
         return self._build_passages(ranking.ranges) if ranking.is_supported else []
 
     async def search_sources(self, query: str, limit: int) -> list[Source]:
-        passages = await self.search_passages(query, MAX_RANKED_PASSAGES)
-        return list(dict.fromkeys(passage.source for passage in passages))[:limit]
+        return [passage.source for passage in await self.find_mentions(query)][:limit]
+
+    async def find_mentions(self, query: str, sources: Sequence[Source] = ()) -> list[Passage]:
+        """Returns the best sentence of each source that has one on `query`, best first."""
+        candidates = await find_candidates(
+            self._corpus,
+            parse_query(query),
+            [source.key for source in sources] or None,
+            per_source=True,
+        )
+        if candidates is None:
+            return []
+        return self._build_passages(await asyncio.to_thread(rank_mentions, candidates))
+
+    async def find_statement(self, query: str, source: Source) -> Passage | None:
+        return next(iter(await self.find_mentions(query, [source])), None)
 
     async def search_each_source(
         self, query: str, sources: Sequence[Source], limit: int = 1

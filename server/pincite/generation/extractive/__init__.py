@@ -1,0 +1,1 @@
+"""The built-in engine, which answers with the papers' own sentences."""
