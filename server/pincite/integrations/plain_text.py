@@ -50,10 +50,3 @@ def format_page_range(first_page: str | None, last_page: str | None) -> str | No
     if first_page and last_page and first_page != last_page:
         return f"{first_page}-{last_page}"
     return first_page or None
-
-
-def format_author_name(name: str) -> str:
-    """Turn "Family, Given" or "Family, Given, Suffix" into "Given Family Suffix"."""
-    family_name, _, remainder = name.partition(",")
-    given_name, _, suffix = remainder.partition(",")
-    return normalize_text(f"{given_name} {family_name} {suffix}")

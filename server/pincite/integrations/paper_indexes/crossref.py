@@ -7,9 +7,10 @@ from pydantic import BaseModel, Field
 
 from pincite.integrations.paper_indexes.gateway import IndexGateway, IndexRequest
 from pincite.integrations.paper_indexes.identifiers import PaperIdentifiers
+from pincite.integrations.paper_indexes.names import build_name
 from pincite.integrations.paper_indexes.text import clean_abstract
 from pincite.integrations.paper_indexes.types import PaperRecord
-from pincite.integrations.plain_text import normalize_text, strip_markup
+from pincite.integrations.plain_text import strip_markup
 
 API_URL = "https://api.crossref.org/works"
 SELECTED_FIELDS = "DOI,title,subtitle,author,issued,container-title,volume,page,abstract,updated-by"
@@ -97,16 +98,15 @@ def _parse_reply(body: bytes) -> list[PaperRecord]:
 
 
 def _convert_work(work: _Work) -> PaperRecord:
-    names = (normalize_text(f"{one.given} {one.family} {one.name}") for one in work.author)
+    names = (build_name(author.family or author.name, author.given) for author in work.author)
     date_parts = work.issued.parts[0] if work.issued and work.issued.parts else []
     return PaperRecord(
         title=": ".join(filter(None, map(strip_markup, work.title[:1] + work.subtitle[:1]))),
         identifiers=PaperIdentifiers.from_doi(work.doi),
-        authors=[name for name in names if name],
         year=next(iter(date_parts), None),
         venue=next(map(strip_markup, work.container_title), None),
         volume=work.volume,
         pages=work.page or work.article_number,
         abstract=clean_abstract(work.abstract),
         is_retracted=any(update.type == "retraction" for update in work.updated_by),
-    )
+    ).replace_authors(names)

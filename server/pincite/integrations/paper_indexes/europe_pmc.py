@@ -10,9 +10,10 @@ from pincite.integrations.paper_indexes.gateway import (
     IndexRequest,
 )
 from pincite.integrations.paper_indexes.identifiers import PaperIdentifiers
+from pincite.integrations.paper_indexes.names import build_name
 from pincite.integrations.paper_indexes.text import clean_abstract, split_search_terms
 from pincite.integrations.paper_indexes.types import PaperIndexError, PaperRecord
-from pincite.integrations.plain_text import normalize_text, parse_year, strip_markup
+from pincite.integrations.plain_text import parse_year, strip_markup
 
 API_URL = "https://www.ebi.ac.uk/europepmc/webservices/rest/search"
 RATE_LIMIT = RateLimitItemPerSecond(10)
@@ -129,14 +130,13 @@ def _parse_reply(body: bytes) -> list[PaperRecord]:
 
 def _convert_result(result: _Result) -> PaperRecord:
     names = (
-        normalize_text(f"{one.first_name or one.initials} {one.last_name} {one.collective_name}")
-        for one in result.author_list.author
+        build_name(author.last_name or author.collective_name, author.first_name or author.initials)
+        for author in result.author_list.author
     )
     pubmed_identifiers = PaperIdentifiers(pmid=result.pmid, pmcid=result.pmcid)
     return PaperRecord(
         title=strip_markup(result.title).removesuffix("."),
         identifiers=PaperIdentifiers.from_doi(result.doi).merge(pubmed_identifiers),
-        authors=[name for name in names if name],
         year=parse_year(result.pub_year),
         venue=result.journal_info.journal.title,
         volume=result.journal_info.volume,
@@ -149,4 +149,4 @@ def _convert_result(result: _Result) -> PaperRecord:
             if link.document_style == "pdf" and link.availability_code in OPEN_AVAILABILITY_CODES
         ],
         is_retracted="Retracted Publication" in result.pub_type_list.pub_type,
-    )
+    ).replace_authors(names)

@@ -115,6 +115,7 @@ def _parse_reply(body: bytes) -> list[PaperRecord]:
 def _convert_work(work: _Work) -> PaperRecord:
     primary_location = work.primary_location or _Location()
     locations = [work.best_oa_location or _Location(), *work.locations]
+    open_pdf_urls = (location.pdf_url for location in locations if location.is_oa)
     names = (authorship.author.display_name for authorship in work.authorships)
     return PaperRecord(
         title=strip_markup(work.title or ""),
@@ -126,7 +127,7 @@ def _convert_work(work: _Work) -> PaperRecord:
         pages=format_page_range(work.biblio.first_page, work.biblio.last_page),
         abstract=clean_abstract(_rebuild_abstract(work.abstract_inverted_index or {})),
         landing_url=primary_location.landing_page_url,
-        pdf_urls=list(dict.fromkeys(one.pdf_url for one in locations if one.is_oa and one.pdf_url)),
+        pdf_urls=list(dict.fromkeys(filter(None, open_pdf_urls))),
         is_retracted=bool(work.is_retracted),
     )
 

@@ -1,9 +1,11 @@
 """What every paper index provides."""
 
-from dataclasses import dataclass, field
+from collections.abc import Iterable
+from dataclasses import dataclass, field, replace
 from typing import Protocol
 
 from pincite.integrations.paper_indexes.identifiers import PaperIdentifiers
+from pincite.integrations.paper_indexes.names import CslName, format_name
 
 
 class PaperIndexError(Exception):
@@ -16,6 +18,8 @@ class PaperRecord:
     identifiers: PaperIdentifiers = field(default_factory=PaperIdentifiers)
     # Each name is written "Given Family".
     authors: list[str] = field(default_factory=list)
+    # The same names, where the source gives their parts.
+    structured_authors: list[CslName] | None = None
     year: int | None = None
     venue: str | None = None
     volume: str | None = None
@@ -31,12 +35,21 @@ class PaperRecord:
     def url(self) -> str | None:
         return self.identifiers.build_url() or self.landing_url
 
+    def replace_authors(self, names: Iterable[CslName]) -> "PaperRecord":
+        structured_authors = [name for name in names if format_name(name)]
+        return replace(
+            self,
+            authors=[format_name(name) for name in structured_authors],
+            structured_authors=structured_authors or None,
+        )
+
     def merge(self, other: "PaperRecord") -> "PaperRecord":
         """Return this record, with its missing fields taken from `other`."""
         return PaperRecord(
             title=self.title or other.title,
             identifiers=self.identifiers.merge(other.identifiers),
             authors=self.authors or other.authors,
+            structured_authors=(self if self.authors else other).structured_authors,
             year=self.year or other.year,
             venue=self.venue or other.venue,
             volume=self.volume or other.volume,
