@@ -42,7 +42,6 @@ class FetchedResource:
     body: bytes
     # Lower case and without parameters, such as "text/html".
     media_type: str
-    charset: str | None = None
 
     @property
     def is_pdf(self) -> bool:
@@ -136,7 +135,6 @@ async def _read_resource(response: httpx2.Response, max_pdf_bytes: int) -> Fetch
         url=str(response.url),
         body=bytes(body),
         media_type=response.headers.get("Content-Type", "").partition(";")[0].strip().lower(),
-        charset=response.charset_encoding,
     )
 
 

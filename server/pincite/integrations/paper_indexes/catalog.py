@@ -108,7 +108,7 @@ def _fuse_rankings(rankings: list[list[PaperRecord]]) -> list[PaperRecord]:
 
 
 def _is_same_paper(first: PaperRecord, second: PaperRecord) -> bool:
-    if set(first.identifiers.list_external_ids()) & set(second.identifiers.list_external_ids()):
+    if first.identifiers.overlaps(second.identifiers):
         return True
     if first.identifiers.doi and second.identifiers.doi:
         return False

@@ -42,6 +42,9 @@ class PaperIdentifiers:
             pmcid=self.pmcid or other.pmcid,
         )
 
+    def overlaps(self, other: "PaperIdentifiers") -> bool:
+        return not set(self.list_external_ids()).isdisjoint(other.list_external_ids())
+
     def list_external_ids(self) -> list[str]:
         values = {"arxiv": self.arxiv_id, "doi": self.doi, "pmid": self.pmid, "pmcid": self.pmcid}
         return [f"{scheme}:{value}" for scheme, value in values.items() if value]
