@@ -21,6 +21,17 @@ export const commonStrings = {
     crashTitle: 'Pincite ran into a problem',
     crashMessage: 'Your papers, highlights and drafts are safe.',
     byteUnits: { kilobytes: 'KB', megabytes: 'MB', gigabytes: 'GB' },
+    citation: {
+        documentText: '{{n}} · p. {{page}}',
+        documentLabel: 'Source {{n}}, page {{page}}',
+        webText: '{{n}}',
+        webLabel: 'Source {{n}}, web page',
+        retractedText: '{{text}} · Retracted',
+        retractedLabel: '{{label}}, retracted',
+        removed: 'Source removed',
+        unverified: 'Unverified',
+        preview: 'Preview quote',
+    },
     errors: {
         network: 'Can’t reach Pincite. Check your connection and try again.',
         timeout: 'The server took too long to answer. Try again.',

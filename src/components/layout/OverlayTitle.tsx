@@ -1,15 +1,16 @@
 import React, { useEffect, useRef } from 'react';
 import { AccessibilityInfo, Platform, type Text } from 'react-native';
 
-import AppText from '@/src/components/common/AppText';
+import AppText, { type TextVariant } from '@/src/components/common/AppText';
 
 interface OverlayTitleProps {
     title: string;
+    variant?: TextVariant;
     className?: string;
 }
 
 /** The heading of a sheet or dialog. The screen reader's focus moves to it when it mounts. */
-const OverlayTitle: React.FC<OverlayTitleProps> = ({ title, className }) => {
+const OverlayTitle: React.FC<OverlayTitleProps> = ({ title, variant = 'header', className }) => {
     const titleRef = useRef<Text>(null);
 
     useEffect(() => {
@@ -23,7 +24,7 @@ const OverlayTitle: React.FC<OverlayTitleProps> = ({ title, className }) => {
     return (
         <AppText
             ref={titleRef}
-            variant="header"
+            variant={variant}
             role="heading"
             numberOfLines={3}
             className={className}

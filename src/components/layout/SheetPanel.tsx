@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { TextVariant } from '@/src/components/common/AppText';
 import IconButton from '@/src/components/common/IconButton';
 
 import Backdrop from './Backdrop';
@@ -22,6 +23,7 @@ const MIN_TOP_GAP = 24;
 export interface SheetContentProps extends React.PropsWithChildren {
     onClose: () => void;
     title: string;
+    titleVariant?: TextVariant;
     /** With `false` the title only labels the sheet, and `children` supply a way to close it. */
     showTitle?: boolean;
     /** Replaces the close button. */
@@ -43,6 +45,7 @@ const SheetPanel: React.FC<SheetPanelProps> = ({
     role = 'dialog',
     onClose,
     title,
+    titleVariant,
     showTitle = true,
     trailing,
     isScrollable = true,
@@ -92,7 +95,11 @@ const SheetPanel: React.FC<SheetPanelProps> = ({
                                 <View className="mt-2 h-1 w-9 self-center rounded-full bg-outline/50" />
                                 {showTitle && (
                                     <View className="min-h-12 flex-row items-center gap-2 pl-5 pr-2.5">
-                                        <OverlayTitle title={title} className="flex-1 py-2" />
+                                        <OverlayTitle
+                                            title={title}
+                                            variant={titleVariant}
+                                            className="flex-1 py-2"
+                                        />
                                         {trailing ?? (
                                             <IconButton
                                                 icon="close-circle"
