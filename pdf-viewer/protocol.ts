@@ -78,7 +78,7 @@ export interface RangeRequest {
 
 /** Sent by the app. */
 export type ViewerCommand =
-    | { type: 'open'; fileSize: number; chunkSize: number; destination: Destination }
+    | { type: 'open'; fileSize: number; destination: Destination }
     | { type: 'provideRange'; requestId: number; base64: string }
     | { type: 'setAppearance'; appearance: Appearance }
     | { type: 'setHighlights'; highlights: ViewerHighlight[] }

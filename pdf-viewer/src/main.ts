@@ -8,7 +8,7 @@ import { applyAppearance } from './appearance';
 import { sendEvent, subscribeToCommands } from './bridge';
 import { DocumentViewer } from './documentViewer';
 import { loadOutline } from './links';
-import { BridgeRangeTransport } from './rangeTransport';
+import { BridgeRangeTransport, getChunkSize } from './rangeTransport';
 import { EmbeddedDataFactory, readResource } from './resources';
 
 const container = document.getElementById('container') as HTMLDivElement;
@@ -32,7 +32,7 @@ const openDocument = async (command: Extract<ViewerCommand, { type: 'open' }>): 
     try {
         const pdfDocument = await getDocument({
             range: transport,
-            rangeChunkSize: command.chunkSize,
+            rangeChunkSize: getChunkSize(command.fileSize),
             disableAutoFetch: true,
             disableStream: true,
             isEvalSupported: false,

@@ -2,7 +2,7 @@ import type { PDFPageView, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mj
 
 import { containsPoint, convertQuadToBox } from '../geometry';
 import type { Box, ViewerHighlight } from '../protocol';
-import { getPageView, type PagePoint } from './pageElements';
+import { getPageNumber, getPageView, type PagePoint } from './pageElements';
 
 interface Flash {
     page: number;
@@ -43,7 +43,7 @@ export class Overlays {
     setHighlights(highlights: ViewerHighlight[]): void {
         this.highlights = highlights;
         for (const pageView of this.viewer.getCachedPageViews() as Set<PDFPageView>) {
-            this.drawHighlights(pageView.id);
+            this.drawHighlights(getPageNumber(pageView.div));
         }
     }
 

@@ -5,6 +5,14 @@ import { decodeBase64 } from './resources';
 
 /** pdf.js requests a whole file at once to repair it, so long ranges are read in parts. */
 const MAX_MESSAGE_BYTES = 512 * 1024;
+const SMALL_FILE_BYTES = 8 * 1024 * 1024;
+
+/**
+ * A small file is read in large chunks, which saves round trips. A large one is read in small
+ * chunks, because pdf.js may need one chunk for each of its pages before it draws the first.
+ */
+export const getChunkSize = (fileSize: number): number =>
+    (fileSize <= SMALL_FILE_BYTES ? 128 : 8) * 1024;
 
 /** Reads the PDF from the app in byte ranges. The app retries a failed read, so none rejects. */
 export class BridgeRangeTransport extends PDFDataRangeTransport {

@@ -3,7 +3,7 @@ import type { PDFPageView, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mj
 
 import { clampValue, findQuoteColumn } from '../geometry';
 import type { Box, Destination, ReadingPosition } from '../protocol';
-import { findPagePoint, getPageRect, getPageView, type PagePoint } from './pageElements';
+import { findPagePoint, getPageNumber, getPageRect, getPageView, type PagePoint } from './pageElements';
 import { loadPageLines } from './pageLines';
 
 export const MIN_ZOOM = 1;
@@ -121,9 +121,10 @@ export class Viewport {
         const { clientHeight } = this.viewer.container;
         const maxDistance = clientHeight * CANVAS_RETENTION_DISTANCE;
         for (const pageView of this.viewer.getCachedPageViews() as Set<PDFPageView>) {
-            const { top, bottom } = this.getRect(pageView.id);
+            const page = getPageNumber(pageView.div);
+            const { top, bottom } = this.getRect(page);
             const isDistant = bottom < -maxDistance || top > clientHeight + maxDistance;
-            if (isDistant && Math.abs(pageView.id - this.viewer.currentPageNumber) > 1) {
+            if (isDistant && Math.abs(page - this.viewer.currentPageNumber) > 1) {
                 pageView.destroy();
             }
         }
