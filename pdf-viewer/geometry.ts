@@ -1,7 +1,7 @@
 import type { Box, Quad } from './protocol';
 
-/** The widest gap between words of a line, in page widths. Column gutters are wider. */
-const MAX_WORD_GAP = 0.014;
+/** The widest gap between consecutive runs of one line, in page widths. */
+const MAX_WORD_GAP = 0.03;
 /** How many line heights above and below a line are examined to find its column. */
 const COLUMN_SAMPLE_LINES = 5;
 
@@ -65,12 +65,12 @@ export const mergeRunsIntoLines = (runs: TextRun[]): Box[] => {
     return lines;
 };
 
-const getMedian = (values: number[]): number =>
-    [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)] ?? 0;
+const getQuantile = (values: number[], fraction: number): number =>
+    [...values].sort((first, second) => first - second)[Math.floor(values.length * fraction)] ?? 0;
 
 /**
  * Returns the part of a quote that lies in its first column, widened to that column's edges.
- * The edges are medians of the nearby `pageLines`, which ignores a title that spans two columns.
+ * The edges are quantiles of the nearby `pageLines`, which ignores indents and a spanning title.
  */
 export const findQuoteColumn = (quoteBoxes: [Box, ...Box[]], pageLines: Box[]): Box => {
     const [firstBox] = quoteBoxes;
@@ -82,11 +82,21 @@ export const findQuoteColumn = (quoteBoxes: [Box, ...Box[]], pageLines: Box[]): 
     );
     const samples = nearbyLines.length > 0 ? nearbyLines : [firstBox];
     const column: Box = [
-        getMedian(samples.map((line) => line[0])),
+        getQuantile(samples.map((line) => line[0]), 0.3),
         firstBox[1],
-        getMedian(samples.map((line) => line[2])),
+        getQuantile(samples.map((line) => line[2]), 0.6),
         firstBox[3],
     ];
     const boxesInColumn = quoteBoxes.filter((box) => getHorizontalOverlap(box, column) > 0);
     return getBoundingBox([column, firstBox, ...boxesInColumn]);
+};
+
+/** Returns the index of the line nearest to the centre of `box`, or -1 if there are no lines. */
+export const findNearestLineIndex = (box: Box, lines: Box[]): number => {
+    const x = (box[0] + box[2]) / 2;
+    const y = (box[1] + box[3]) / 2;
+    const distances = lines.map(([left, top, right, bottom]) =>
+        Math.hypot(x - clampValue(x, left, right), y - clampValue(y, top, bottom)),
+    );
+    return distances.indexOf(Math.min(...distances));
 };

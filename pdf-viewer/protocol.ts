@@ -88,6 +88,7 @@ export type ViewerCommand =
     | { type: 'selectMatch'; direction: 'next' | 'previous' }
     | { type: 'clearSelection' }
     | { type: 'loadOutline' }
+    | { type: 'sortHighlights' }
     | { type: 'loadSentences'; page: number };
 
 /** Sent by the viewer page. */
@@ -104,6 +105,8 @@ export type ViewerEvent =
     | { type: 'internalLinkFollowed'; origin: ReadingPosition }
     | { type: 'externalLinkPressed'; url: string }
     | { type: 'outlineLoaded'; entries: OutlineEntry[] }
+    /** The ids of the last `setHighlights`, in reading order. */
+    | { type: 'highlightsSorted'; highlightIds: string[] }
     | { type: 'sentencesLoaded'; page: number; sentences: Passage[] };
 
 export const isWebUrl = (url: string): boolean => /^https?:\/\//i.test(url);

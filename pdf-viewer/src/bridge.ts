@@ -2,18 +2,12 @@ import type { ViewerCommand, ViewerEvent } from '../protocol';
 
 declare global {
     interface Window {
-        ReactNativeWebView?: { postMessage(data: string): void };
+        ReactNativeWebView: { postMessage(data: string): void };
     }
 }
 
-export const sendEvent = (event: ViewerEvent): void => {
-    const data = JSON.stringify(event);
-    if (window.ReactNativeWebView) {
-        window.ReactNativeWebView.postMessage(data);
-    } else {
-        window.parent.postMessage(data, '*');
-    }
-};
+export const sendEvent = (event: ViewerEvent): void =>
+    window.ReactNativeWebView.postMessage(JSON.stringify(event));
 
 export const subscribeToCommands = (onCommand: (command: ViewerCommand) => void): void => {
     // iOS dispatches on `window` and Android on `document`; the capture phase receives both.

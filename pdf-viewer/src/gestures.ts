@@ -1,8 +1,7 @@
-import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 
 import { clampValue, containsPoint, findQuoteColumn } from '../geometry';
-import { findPagePoint, getPageView, type PagePoint } from './pageElements';
+import { findPagePoint, type PagePoint } from './pageElements';
 import { loadPageLines } from './pageLines';
 import { MAX_ZOOM, MIN_ZOOM, type Viewport } from './viewport';
 
@@ -90,8 +89,7 @@ const toggleZoom = async (viewer: PDFViewer, viewport: Viewport, x: number, y: n
         viewport.zoomAtPoint(point, MIN_ZOOM, x, y);
         return;
     }
-    const pdfPage = getPageView(viewer, point.page).pdfPage as PDFPageProxy | null;
-    const lines = pdfPage ? await loadPageLines(pdfPage) : [];
+    const lines = viewer.pdfDocument ? await loadPageLines(viewer.pdfDocument, point.page) : [];
     const line = lines.find((box) => containsPoint(box, point.x, point.y));
     if (line) {
         viewport.zoomToColumn(point.page, findQuoteColumn([line], lines), line, point.y, y);

@@ -9,6 +9,7 @@ import { sendEvent, subscribeToCommands } from './bridge';
 import { DocumentViewer } from './documentViewer';
 import { loadOutline } from './links';
 import { BridgeRangeTransport, getChunkSize } from './rangeTransport';
+import { sortHighlightIds } from './readingOrder';
 import { EmbeddedDataFactory, readResource } from './resources';
 
 const container = document.getElementById('container') as HTMLDivElement;
@@ -77,6 +78,14 @@ const executeCommand = async (command: ViewerCommand): Promise<void> => {
             return sendEvent({
                 type: 'outlineLoaded',
                 entries: await loadOutline(documentViewer.pdfDocument),
+            });
+        case 'sortHighlights':
+            return sendEvent({
+                type: 'highlightsSorted',
+                highlightIds: await sortHighlightIds(
+                    documentViewer.pdfDocument,
+                    documentViewer.overlays.getHighlights(),
+                ),
             });
         case 'loadSentences':
             return sendEvent({

@@ -40,6 +40,10 @@ export class Overlays {
         });
     }
 
+    getHighlights(): ViewerHighlight[] {
+        return this.highlights;
+    }
+
     setHighlights(highlights: ViewerHighlight[]): void {
         this.highlights = highlights;
         for (const pageView of this.viewer.getCachedPageViews() as Set<PDFPageView>) {

@@ -1,4 +1,4 @@
-import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { getBoundingBox, mergeRunsIntoLines, type TextRun } from '../geometry';
 import type { Box } from '../protocol';
@@ -10,8 +10,7 @@ export const convertPdfPoint = (pdfPage: PDFPageProxy, x: number, y: number): [n
     return [left / viewport.width, top / viewport.height];
 };
 
-/** Returns one box per line of text, without the page being drawn. */
-export const loadPageLines = async (pdfPage: PDFPageProxy): Promise<Box[]> => {
+const readLines = async (pdfPage: PDFPageProxy): Promise<Box[]> => {
     const { items } = await pdfPage.getTextContent();
     const runs = items.flatMap((item): TextRun[] => {
         if (!('str' in item) || item.str.trim() === '') {
@@ -33,3 +32,10 @@ export const loadPageLines = async (pdfPage: PDFPageProxy): Promise<Box[]> => {
     });
     return mergeRunsIntoLines(runs);
 };
+
+/** Returns one box per line in the PDF's text order, or none if the page's text is unreadable. */
+export const loadPageLines = (pdfDocument: PDFDocumentProxy, page: number): Promise<Box[]> =>
+    pdfDocument
+        .getPage(page)
+        .then(readLines)
+        .catch(() => []);

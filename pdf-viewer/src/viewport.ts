@@ -41,11 +41,7 @@ export const loadDestination = async (
     if (!firstBox) {
         return { destination, page, pdfPages, column: null };
     }
-    // A page with unreadable text still shows the quote's own boxes.
-    const lines = await pdfDocument
-        .getPage(page)
-        .then(loadPageLines)
-        .catch(() => []);
+    const lines = await loadPageLines(pdfDocument, page);
     const column = findQuoteColumn([firstBox, ...otherBoxes], lines);
     return { destination, page, pdfPages, column };
 };

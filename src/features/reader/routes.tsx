@@ -1,13 +1,10 @@
 import type { AppRoute } from '@/src/navigation/types';
 
+import type { ReaderTarget } from './hooks/useQuoteLocation';
+import ReaderScreen from './screens/ReaderScreen';
+
 export type ReaderParamList = {
-    Reader: {
-        documentId: string;
-        page?: number;
-        bbox?: number[][];
-        quote?: string;
-        fileVersion?: number;
-    };
+    Reader: { documentId: string } & ReaderTarget;
 };
 
-export const readerRoutes: AppRoute[] = [];
+export const readerRoutes: AppRoute[] = [{ name: 'Reader', component: ReaderScreen }];

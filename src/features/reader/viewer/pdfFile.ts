@@ -1,0 +1,41 @@
+import { ApiError } from '@/src/api/ApiError';
+import { readDocumentRange } from '@/src/api/documentFiles';
+import type { Document } from '@/src/api/types';
+import { getServices } from '@/src/services/registry';
+import type { Download } from '@/src/stores/useDownloadsStore';
+
+export interface PdfFile {
+    documentId: string;
+    fileVersion: number;
+    sizeBytes: number;
+    /** The offline copy; null if the file is read from the server. */
+    path: string | null;
+}
+
+/** Prefers a current offline copy, and uses an outdated one only without a connection. */
+export const selectPdfFile = (
+    { id: documentId, fileVersion, fileSizeBytes }: Document,
+    download: Download | undefined,
+    isOnline: boolean,
+): PdfFile | null => {
+    if (download?.path && (download.fileVersion >= fileVersion || !isOnline)) {
+        const { path, sizeBytes } = download;
+        return { documentId, fileVersion: download.fileVersion, sizeBytes, path };
+    }
+    return fileVersion > 0 ? { documentId, fileVersion, sizeBytes: fileSizeBytes, path: null } : null;
+};
+
+export const readFileRange = async (
+    file: PdfFile,
+    begin: number,
+    end: number,
+): Promise<Uint8Array> => {
+    const bytes = file.path
+        ? await getServices().files.readBytes(file.path, begin, end - begin)
+        : await readDocumentRange(file.documentId, begin, end);
+    // A truncated or replaced file returns another length, which would corrupt pdf.js's copy.
+    if (bytes.length !== end - begin) {
+        throw new ApiError('unknown');
+    }
+    return bytes;
+};
