@@ -82,9 +82,15 @@ export const findQuoteColumn = (quoteBoxes: [Box, ...Box[]], pageLines: Box[]): 
     );
     const samples = nearbyLines.length > 0 ? nearbyLines : [firstBox];
     const column: Box = [
-        getQuantile(samples.map((line) => line[0]), 0.3),
+        getQuantile(
+            samples.map((line) => line[0]),
+            0.3,
+        ),
         firstBox[1],
-        getQuantile(samples.map((line) => line[2]), 0.6),
+        getQuantile(
+            samples.map((line) => line[2]),
+            0.6,
+        ),
         firstBox[3],
     ];
     const boxesInColumn = quoteBoxes.filter((box) => getHorizontalOverlap(box, column) > 0);

@@ -3,7 +3,13 @@ import type { PDFPageView, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mj
 
 import { clampValue, findQuoteColumn } from '../geometry';
 import type { Box, Destination, ReadingPosition } from '../protocol';
-import { findPagePoint, getPageNumber, getPageRect, getPageView, type PagePoint } from './pageElements';
+import {
+    findPagePoint,
+    getPageNumber,
+    getPageRect,
+    getPageView,
+    type PagePoint,
+} from './pageElements';
 import { loadPageLines } from './pageLines';
 
 export const MIN_ZOOM = 1;
@@ -137,7 +143,8 @@ export class Viewport {
 
     private showColumn(page: number, column: Box, firstLine: Box): void {
         const pageHeight = this.getFittedHeight(page) * this.getColumnZoom(page, column, firstLine);
-        const freeHeight = this.viewer.container.clientHeight - (column[3] - column[1]) * pageHeight;
+        const freeHeight =
+            this.viewer.container.clientHeight - (column[3] - column[1]) * pageHeight;
         const clientY = Math.max(COLUMN_MARGIN, freeHeight * QUOTE_OFFSET);
         this.zoomToColumn(page, column, firstLine, column[1], clientY);
     }
@@ -169,7 +176,9 @@ export class Viewport {
     }
 
     private getFittedWidth(page: number): number {
-        return this.viewer.container.clientWidth - 2 * getPageView(this.viewer, page).div.clientLeft;
+        return (
+            this.viewer.container.clientWidth - 2 * getPageView(this.viewer, page).div.clientLeft
+        );
     }
 
     private getFittedHeight(page: number): number {

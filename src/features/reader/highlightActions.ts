@@ -3,10 +3,9 @@ import * as Haptics from 'expo-haptics';
 
 import type { HighlightColor, Passage } from '@/pdf-viewer/protocol';
 import type { Highlight } from '@/src/api/types';
-import { showToast } from '@/src/components/toast/showToast';
+import { showErrorToast, showToast } from '@/src/components/toast/showToast';
 import { announce } from '@/src/hooks/useAnnouncement';
 import i18n from '@/src/i18n';
-import { translateError } from '@/src/i18n/translateError';
 import {
     createHighlight,
     deleteHighlight,
@@ -78,5 +77,5 @@ export const deleteHighlightWithUndo = (id: string): void => {
 export const copyText = (text: string): void =>
     void Clipboard.setStringAsync(text).then(
         () => showToast({ message: i18n.t('reader:copied'), tone: 'success' }),
-        (error: unknown) => showToast({ message: translateError(error), tone: 'error' }),
+        showErrorToast,
     );

@@ -114,5 +114,5 @@ export const readerStrings = {
         damaged: 'This PDF is damaged. Add it again from its source.',
         crashed: 'The pages couldn’t be shown. Close other apps, then try again.',
     },
-    errors: {},
+    errors: { file_replaced: 'This paper’s file has just changed. It reopens in a moment.' },
 } as const;

@@ -64,13 +64,17 @@ const GoToPagePanel: React.FC<GoToPagePanelProps> = ({ pageCount, labels, onSele
                         <ListRow
                             key={page}
                             title={t('goToPage.physical', { page, pageCount })}
-                            subtitle={t('goToPage.printed', { label: labels?.[page - 1] })}
+                            subtitle={t('goToPage.printed', { label: labels?.[page - 1] || page })}
                             onPress={() => onSelect(page)}
                         />
                     ))}
                 </View>
             ) : (
-                <Button label={t('goToPage.submit')} isDisabled={!input.trim()} onPress={handleSubmit} />
+                <Button
+                    label={t('goToPage.submit')}
+                    isDisabled={!input.trim()}
+                    onPress={handleSubmit}
+                />
             )}
         </>
     );

@@ -59,7 +59,11 @@ const HighlightEditor: React.FC<HighlightEditorProps> = ({
                     <AppText variant="secondary">{formatPage(labels, highlight.page)}</AppText>
                 </HighlightQuote>
             </View>
-            <View role="radiogroup" aria-label={t('highlight.colorGroup')} className="-my-1 -ml-2 flex-row">
+            <View
+                role="radiogroup"
+                aria-label={t('highlight.colorGroup')}
+                className="-my-1 -ml-2 flex-row"
+            >
                 {HIGHLIGHT_COLORS.map((color) => (
                     <ColorSwatch
                         key={color}

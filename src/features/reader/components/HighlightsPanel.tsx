@@ -6,8 +6,7 @@ import type { Document, Highlight } from '@/src/api/types';
 import Button from '@/src/components/common/Button';
 import EmptyState from '@/src/components/common/EmptyState';
 import IconButton from '@/src/components/common/IconButton';
-import { showToast } from '@/src/components/toast/showToast';
-import { translateError } from '@/src/i18n/translateError';
+import { showErrorToast } from '@/src/components/toast/showToast';
 import { getServices } from '@/src/services/registry';
 import type { LocalHighlight } from '@/src/stores/useHighlightsStore';
 
@@ -53,8 +52,12 @@ const HighlightsPanel: React.FC<HighlightsPanelProps> = ({
 
     const handleExport = () =>
         void getServices()
-            .shareSheet.shareTextFile(getExportFileName(document), formatMarkdown(), 'text/markdown')
-            .catch((error: unknown) => showToast({ message: translateError(error), tone: 'error' }));
+            .shareSheet.shareTextFile(
+                getExportFileName(document),
+                formatMarkdown(),
+                'text/markdown',
+            )
+            .catch(showErrorToast);
 
     if (highlights.length === 0) {
         return (

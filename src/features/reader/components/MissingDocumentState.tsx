@@ -6,7 +6,12 @@ import EmptyState from '@/src/components/common/EmptyState';
 import ErrorState from '@/src/components/common/ErrorState';
 import OfflineState from '@/src/components/common/OfflineState';
 import { translateError } from '@/src/i18n/translateError';
-import { loadDocument, resolveDocumentId, useDocumentsStore, useIsDocumentRemoved } from '@/src/stores/useDocumentsStore';
+import {
+    loadDocument,
+    resolveDocumentId,
+    useDocumentsStore,
+    useIsDocumentRemoved,
+} from '@/src/stores/useDocumentsStore';
 
 import PageSkeleton from './PageSkeleton';
 

@@ -69,7 +69,10 @@ const OutlinePanel: React.FC<OutlinePanelProps> = ({ viewer, labels, onSelect, o
                 >
                     {entry.title}
                 </AppText>
-                <AppText variant="secondary" color={isCurrent ? 'on-primary-container' : 'on-surface-variant'}>
+                <AppText
+                    variant="secondary"
+                    color={isCurrent ? 'on-primary-container' : 'on-surface-variant'}
+                >
                     {joinLabels(entry.page, label && t('printedPage', { label }))}
                 </AppText>
             </Pressable>

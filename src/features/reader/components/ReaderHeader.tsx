@@ -61,9 +61,17 @@ const ReaderHeader: React.FC<ReaderHeaderProps> = ({
               };
 
     const pageActions: MenuAction[] = [
-        { label: t('menu.highlightSentence'), icon: 'color-wand-outline', onPress: onHighlightSentence },
+        {
+            label: t('menu.highlightSentence'),
+            icon: 'color-wand-outline',
+            onPress: onHighlightSentence,
+        },
         { label: t('menu.zoomIn'), icon: 'expand-outline', onPress: () => onZoom(ZOOM_STEP) },
-        { label: t('menu.zoomOut'), icon: 'contract-outline', onPress: () => onZoom(1 / ZOOM_STEP) },
+        {
+            label: t('menu.zoomOut'),
+            icon: 'contract-outline',
+            onPress: () => onZoom(1 / ZOOM_STEP),
+        },
     ];
 
     const handleMorePress = () =>
@@ -72,7 +80,11 @@ const ReaderHeader: React.FC<ReaderHeaderProps> = ({
             actions: [
                 ...(isOpened ? pageActions : []),
                 downloadAction,
-                { label: t('menu.details'), icon: 'information-circle-outline', onPress: openDetails },
+                {
+                    label: t('menu.details'),
+                    icon: 'information-circle-outline',
+                    onPress: openDetails,
+                },
             ],
         });
 

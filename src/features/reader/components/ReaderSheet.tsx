@@ -97,7 +97,9 @@ const ReaderSheet: React.FC<ReaderSheetProps> = ({
                     <OutlinePanel
                         viewer={viewer}
                         labels={labels}
-                        onSelect={({ page, left, top }) => handleJump({ kind: 'page', page, left, top })}
+                        onSelect={({ page, left, top }) =>
+                            handleJump({ kind: 'page', page, left, top })
+                        }
                         onGoToPage={() => onChangePanel({ kind: 'goToPage' })}
                     />
                 );

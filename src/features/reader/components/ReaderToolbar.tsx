@@ -51,7 +51,12 @@ const ReaderToolbar: React.FC<ReaderToolbarProps> = ({
                 >
                     <AppText variant="secondaryStrong">{pageText}</AppText>
                     {Boolean(labelText) && (
-                        <AppText variant="caption" color="on-surface-variant" numberOfLines={1} className="max-w-28">
+                        <AppText
+                            variant="caption"
+                            color="on-surface-variant"
+                            numberOfLines={1}
+                            className="max-w-28"
+                        >
                             {labelText}
                         </AppText>
                     )}

@@ -59,9 +59,19 @@ const SelectionToolbar: React.FC<SelectionToolbarProps> = ({
                 />
             ))}
             <View className="h-6 w-px bg-divider" />
-            <IconButton icon="chatbox-outline" size={22} label={t('highlight.addNote')} onPress={onAddNote} />
+            <IconButton
+                icon="chatbox-outline"
+                size={22}
+                label={t('highlight.addNote')}
+                onPress={onAddNote}
+            />
             <IconButton icon="copy-outline" size={22} label={t('copy')} onPress={onCopy} />
-            <IconButton icon="sparkles-outline" size={22} label={t('askAboutPassage')} onPress={onAsk} />
+            <IconButton
+                icon="sparkles-outline"
+                size={22}
+                label={t('askAboutPassage')}
+                onPress={onAsk}
+            />
         </View>
     );
 };

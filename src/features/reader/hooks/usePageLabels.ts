@@ -8,10 +8,10 @@ import type { PageLabels } from '../pageLabels';
 import { pageLabelTable } from '../readerTables';
 
 const loadPageLabels = async (id: string, fileVersion: number): Promise<void> => {
-    const { labels } = await requestApi('get', '/documents/{document_id}/page-labels', {
+    const { pageLabels } = await requestApi('get', '/documents/{document_id}/page-labels', {
         path: { document_id: id },
     });
-    await pageLabelTable.save({ id, fileVersion, labels });
+    await pageLabelTable.save({ id, fileVersion, labels: pageLabels });
 };
 
 /**

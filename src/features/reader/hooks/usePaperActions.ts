@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isWebUrl } from '@/pdf-viewer/protocol';
 import type { Document } from '@/src/api/types';
-import { showToast } from '@/src/components/toast/showToast';
-import { translateError } from '@/src/i18n/translateError';
+import { showErrorToast } from '@/src/components/toast/showToast';
 import { retryDocument } from '@/src/stores/useDocumentsStore';
 import { formatHost } from '@/src/utils/labels';
 
@@ -37,9 +36,6 @@ export const usePaperActions = ({ id }: Document): PaperActions => {
                 navigation.navigate('WebSource', { url, title: formatHost(url) });
             }
         },
-        retryProcessing: () =>
-            void retryDocument(id).catch((error: unknown) =>
-                showToast({ message: translateError(error), tone: 'error' }),
-            ),
+        retryProcessing: () => void retryDocument(id).catch(showErrorToast),
     };
 };

@@ -1,8 +1,17 @@
 import { ApiError } from '@/src/api/ApiError';
-import { readDocumentRange } from '@/src/api/documentFiles';
-import type { Document } from '@/src/api/types';
+import {
+    getApiUrl,
+    getAuthHeaders,
+    httpClient,
+    REQUEST_TIMEOUT_MS,
+    runRequest,
+} from '@/src/api/client';
+import type { Document, Route } from '@/src/api/types';
 import { getServices } from '@/src/services/registry';
 import type { Download } from '@/src/stores/useDownloadsStore';
+import { requestSync } from '@/src/sync/engine';
+
+const FILE_ROUTE = '/documents/{document_id}/file' satisfies Route<'get'>;
 
 export interface PdfFile {
     documentId: string;
@@ -22,8 +31,28 @@ export const selectPdfFile = (
         const { path, sizeBytes } = download;
         return { documentId, fileVersion: download.fileVersion, sizeBytes, path };
     }
-    return fileVersion > 0 ? { documentId, fileVersion, sizeBytes: fileSizeBytes, path: null } : null;
+    return fileVersion > 0
+        ? { documentId, fileVersion, sizeBytes: fileSizeBytes, path: null }
+        : null;
 };
+
+const fetchRange = ({ documentId, fileVersion }: PdfFile, begin: number, end: number): Promise<Uint8Array> =>
+    runRequest('get', FILE_ROUTE, async () => {
+        const { data, headers } = await httpClient.get<ArrayBuffer>(
+            getApiUrl(FILE_ROUTE, { document_id: documentId }),
+            {
+                headers: { ...getAuthHeaders(), Range: `bytes=${begin}-${end - 1}` },
+                responseType: 'arraybuffer',
+                timeout: REQUEST_TIMEOUT_MS,
+            },
+        );
+        if (headers.etag && !String(headers.etag).endsWith(`"${fileVersion}"`)) {
+            // The sync brings the new `fileVersion`, which reopens the reader.
+            requestSync();
+            throw new ApiError('file_replaced');
+        }
+        return new Uint8Array(data);
+    });
 
 export const readFileRange = async (
     file: PdfFile,
@@ -32,8 +61,8 @@ export const readFileRange = async (
 ): Promise<Uint8Array> => {
     const bytes = file.path
         ? await getServices().files.readBytes(file.path, begin, end - begin)
-        : await readDocumentRange(file.documentId, begin, end);
-    // A truncated or replaced file returns another length, which would corrupt pdf.js's copy.
+        : await fetchRange(file, begin, end);
+    // A truncated file returns another length, which would corrupt pdf.js's copy.
     if (bytes.length !== end - begin) {
         throw new ApiError('unknown');
     }

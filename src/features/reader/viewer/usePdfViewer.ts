@@ -30,7 +30,11 @@ export interface PdfViewer {
 }
 
 /** Runs the viewer page for one version of a file. Remount the caller to show another. */
-export const usePdfViewer = ({ file, initialDestination, onEvent }: PdfViewerOptions): PdfViewer => {
+export const usePdfViewer = ({
+    file,
+    initialDestination,
+    onEvent,
+}: PdfViewerOptions): PdfViewer => {
     const { t } = useTranslation('reader');
     const colorScheme = useColorSchemeName();
     const isMotionReduced = useReducedMotion();
