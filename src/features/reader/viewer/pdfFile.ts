@@ -36,7 +36,11 @@ export const selectPdfFile = (
         : null;
 };
 
-const fetchRange = ({ documentId, fileVersion }: PdfFile, begin: number, end: number): Promise<Uint8Array> =>
+const fetchRange = (
+    { documentId, fileVersion }: PdfFile,
+    begin: number,
+    end: number,
+): Promise<Uint8Array> =>
     runRequest('get', FILE_ROUTE, async () => {
         const { data, headers } = await httpClient.get<ArrayBuffer>(
             getApiUrl(FILE_ROUTE, { document_id: documentId }),
