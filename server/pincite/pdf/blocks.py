@@ -16,6 +16,9 @@ LINE_SPACING_TOLERANCE = 0.3
 MIN_INDENT = 0.6
 MAX_HEADING_LINE_COUNT = 3
 ITEM_PATTERN = re.compile(r"[•▪◦●■]|\[\d{1,3}\] [A-Z]")
+ABSTRACT_LABEL_PATTERN = re.compile(
+    r"(?:Abstract|ABSTRACT|Summary|SUMMARY|摘 ?要) ?[:：.—–-]|(?:Abstract|ABSTRACT) [A-Z]"
+)
 CAPTION_PATTERN = re.compile(
     r"(?:(?:Supplementary|Extended Data|Appendix) )?"
     r"(?i:fig(?:ure|ura|\.)?|tab(?:le|la|elle|\.)|algorithm|scheme|abbildung|图|表) ?"
@@ -67,7 +70,7 @@ def group_adjacent_lines(lines: list[Line]) -> list[list[Line]]:
 
 def starts_paragraph(paragraph: list[Line], line: Line, group_right: float) -> bool:
     above = paragraph[-1]
-    if ITEM_PATTERN.match(line.text):
+    if ITEM_PATTERN.match(line.text) or ABSTRACT_LABEL_PATTERN.match(line.text):
         return True
     if line.text[0].islower():
         return False

@@ -3,15 +3,16 @@
 from pathlib import Path
 
 from pincite.pdf.chunks import build_chunk
-from pincite.pdf.files import count_pages, open_pdf
+from pincite.pdf.files import count_pages, open_pdf, read_info
 from pincite.pdf.headings import measure_body_style
 from pincite.pdf.layout import Page
 from pincite.pdf.margins import find_content_blocks, find_page_labels
+from pincite.pdf.metadata.front_matter import read_front_matter
 from pincite.pdf.normalization import build_vocabulary
 from pincite.pdf.pages import read_pages, render_thumbnail
 from pincite.pdf.paragraphs import classify_blocks, join_paragraphs
 from pincite.pdf.reading_order import order_blocks
-from pincite.pdf.types import ExtractedDocument, PaperMetadata
+from pincite.pdf.types import ExtractedDocument
 
 
 def assemble_document(path: Path, pages: list[Page]) -> ExtractedDocument:
@@ -23,8 +24,8 @@ def assemble_document(path: Path, pages: list[Page]) -> ExtractedDocument:
     body = measure_body_style([block for _, block in items])
     vocabulary = build_vocabulary(line.text for _, block in items for line in block.lines)
     with open_pdf(path) as pdf:
-        metadata = PaperMetadata(title=pdf.get_metadata_value("Title") or None)
-    paragraphs = join_paragraphs(classify_blocks(items, body, []))
+        metadata, front_matter = read_front_matter(pages, body, read_info(pdf))
+    paragraphs = join_paragraphs(classify_blocks(items, body, set(front_matter)))
     return ExtractedDocument(
         page_count=len(pages),
         page_labels=find_page_labels(pages),

@@ -1,7 +1,7 @@
 """Opens PDF files with PDFium and explains why one cannot be opened."""
 
 from collections.abc import Iterator
-from contextlib import closing, contextmanager
+from contextlib import closing, contextmanager, suppress
 from pathlib import Path
 
 import pypdfium2
@@ -31,6 +31,15 @@ def open_pdf(path: Path) -> Iterator[pypdfium2.PdfDocument]:
         if error.err_code in (pypdfium2.raw.FPDF_ERR_PASSWORD, pypdfium2.raw.FPDF_ERR_SECURITY):
             raise PdfError(PdfErrorCode.PASSWORD_PROTECTED, str(error)) from error
         raise PdfError(PdfErrorCode.DAMAGED_PDF, str(error)) from error
+
+
+def read_info(pdf: pypdfium2.PdfDocument) -> dict[str, str]:
+    """Returns the standard entries of the Info dictionary; a missing or undecodable one is empty."""
+    info = dict.fromkeys(pdf.METADATA_KEYS, "")
+    for key in info:
+        with suppress(UnicodeDecodeError):
+            info[key] = pdf.get_metadata_value(key)
+    return info
 
 
 def count_pages(path: Path) -> int:

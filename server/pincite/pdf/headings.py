@@ -64,6 +64,18 @@ def measure_body_style(blocks: list[Block]) -> BodyStyle:
     return BodyStyle(*max(counts, key=lambda style: counts[style], default=(10.0, "")))
 
 
+def split_number(text: str) -> tuple[str, str]:
+    """Returns a heading's number, which may be empty, and its title."""
+    match = NUMBER_PATTERN.match(text)
+    return (match[1], text[match.end() :]) if match else ("", text)
+
+
+def is_standard_heading(text: str) -> bool:
+    if len(text) > MAX_HEADING_LENGTH or text.islower():
+        return False
+    return SECTION_NAMES.fullmatch(fold_text(split_number(text)[1])) is not None
+
+
 def get_level(number: str, title: str, is_standard: bool) -> int | None:
     if re.fullmatch(r"[A-H]\.", number) and not title.isupper():
         # Lettered headings are appendices in some styles and subsections in others.
@@ -77,9 +89,8 @@ def parse_heading(block: Block, body: BodyStyle) -> Heading | None:
     text = block.text
     if len(block.lines) > MAX_HEADING_LINE_COUNT or len(text) > MAX_HEADING_LENGTH:
         return None
-    match = NUMBER_PATTERN.match(text)
-    number, title = (match[1], text[match.end() :]) if match else ("", text)
-    is_standard = SECTION_NAMES.fullmatch(fold_text(title)) is not None and not title.islower()
+    number, title = split_number(text)
+    is_standard = is_standard_heading(text)
     title = title.rstrip(".: " if number or title.count(" ") < MAX_LABEL_WORD_COUNT else ": ")
     relative_size = block.font_size / body.font_size
     if not is_standard:

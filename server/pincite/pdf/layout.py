@@ -13,7 +13,7 @@ SENTENCE_END_PATTERN = re.compile(r"[.?!。？！][\"'”’)\]]*(?:\d{1,3}(?:[,
 SIMILAR_SIZE_RATIO = 1.16
 
 
-@dataclass(slots=True)
+@dataclass(slots=True, eq=False)
 class Line:
     # Words joined by single spaces, with the edges of each word.
     text: str
@@ -40,7 +40,7 @@ class Line:
         return min(self.word_lefts[first : last + 1]), max(self.word_rights[first : last + 1])
 
 
-@dataclass(slots=True)
+@dataclass(slots=True, eq=False)
 class Block:
     """Consecutive lines of one paragraph, heading or table within one column."""
 
@@ -61,7 +61,7 @@ class Block:
         return self.lines[0].stream_index
 
 
-@dataclass(slots=True)
+@dataclass(slots=True, eq=False)
 class Page:
     number: int
     # Of the displayed page.

@@ -4,13 +4,17 @@ from collections import Counter
 from dataclasses import replace
 from itertools import pairwise
 
-from pincite.pdf.layout import Line
+from pincite.pdf.layout import Line, are_sizes_similar
 
 MIN_LINE_NUMBER_COUNT = 6
 MIN_PROSE_LENGTH = 28
 MIN_COLUMN_LINE_COUNT = 4
+MAX_FORMULA_PART_COUNT = 6
+MAX_FORMULA_PART_LENGTH = 12
+MAX_ROW_SIZE_RATIO = 2.2
 # Distances are multiples of the font size.
-MAX_BASELINE_SHIFT = 0.6
+MAX_BASELINE_SHIFT = 0.5
+MAX_FORMULA_SHIFT = 0.8
 MIN_CELL_GAP = 1.4
 MAX_INDENT = 2.5
 
@@ -76,13 +80,19 @@ def find_column_lefts(segments: list[Line]) -> list[int]:
     return [left for left, count in counts.items() if count >= MIN_COLUMN_LINE_COUNT]
 
 
-def continues_row(previous: Line, segment: Line, column_lefts: list[int]) -> bool:
-    size = min(previous.font_size, segment.font_size)
+def continues_row(row: list[Line], segment: Line, column_lefts: list[int]) -> bool:
+    previous = row[-1]
+    main = max(row[-MAX_FORMULA_PART_COUNT:], key=lambda item: item.right - item.left)
+    size = max(main.font_size, segment.font_size)
     gap = segment.left - previous.right
+    # The parts of a fraction or of stacked indexes are short, and shift both ways.
+    is_formula = min(len(previous.text), len(segment.text)) <= MAX_FORMULA_PART_LENGTH
+    max_shift = MAX_FORMULA_SHIFT if is_formula and gap < size else MAX_BASELINE_SHIFT
     if (
         previous.turn_count != segment.turn_count
-        or abs(previous.baseline - segment.baseline) > MAX_BASELINE_SHIFT * size
-        or gap < -size
+        or abs(main.baseline - segment.baseline) > max_shift * size
+        or not are_sizes_similar(main.font_size, segment.font_size, MAX_ROW_SIZE_RATIO)
+        or (gap < -size and not (is_formula and segment.left > row[0].left + size))
     ):
         return False
     # A list marker or a section number stays with its text.
@@ -103,7 +113,7 @@ def join_segments(segments: list[Line]) -> Line:
         text=" ".join(segment.text for segment in segments),
         word_lefts=[left for segment in segments for left in segment.word_lefts],
         word_rights=[right for segment in segments for right in segment.word_rights],
-        left=segments[0].left,
+        left=min(segment.left for segment in segments),
         top=min(segment.top for segment in segments),
         right=max(segment.right for segment in segments),
         bottom=max(segment.bottom for segment in segments),
@@ -121,7 +131,7 @@ def build_lines(segments: list[Line]) -> list[Line]:
     column_lefts = find_column_lefts(segments)
     rows: list[list[Line]] = []
     for segment in segments:
-        if rows and continues_row(rows[-1][-1], segment, column_lefts):
+        if rows and continues_row(rows[-1], segment, column_lefts):
             rows[-1].append(segment)
         else:
             rows.append([segment])

@@ -19,17 +19,16 @@ COMBINING_BY_SPACING_ACCENT = {
     "˚": "\u030a",
     "˘": "\u0306",
 }
-ACCENT_PATTERN = re.compile(f"([{''.join(COMBINING_BY_SPACING_ACCENT)}]+)([A-Za-zı]?)")
+ACCENT_PATTERN = re.compile(f"([{''.join(COMBINING_BY_SPACING_ACCENT)}])([A-Za-zı])")
+PROSE_WORD_PATTERN = re.compile("[A-Za-z]{2}")
 WORD_PUNCTUATION = ".,;:!?()[]{}\"'“”‘’"
 MIN_COMPOUND_PART_LENGTH = 3
 
 
 def compose_accent(match: re.Match[str]) -> str:
-    """TeX draws an accent as a glyph before its letter. An accent without a letter is dropped."""
-    accents, letter = match.groups()
-    if not letter:
-        return ""
-    return letter.replace("ı", "i") + COMBINING_BY_SPACING_ACCENT[accents[-1]]
+    """TeX draws an accent as a glyph before its letter."""
+    accent, letter = match.groups()
+    return letter.replace("ı", "i") + COMBINING_BY_SPACING_ACCENT[accent]
 
 
 def normalize_word(word: str) -> str:
@@ -45,7 +44,10 @@ def normalize_word(word: str) -> str:
         for character in word
         if character.isprintable() and character not in " \ufffd"
     )
-    return unicodedata.normalize("NFC", ACCENT_PATTERN.sub(compose_accent, word))
+    # In a formula, a hat may belong to the letter on either side.
+    if PROSE_WORD_PATTERN.search(word):
+        word = ACCENT_PATTERN.sub(compose_accent, word)
+    return unicodedata.normalize("NFC", word)
 
 
 def fold_text(text: str) -> str:

@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 
-from pincite.pdf.blocks import CAPTION_PATTERN, ITEM_PATTERN
+from pincite.pdf.blocks import ABSTRACT_LABEL_PATTERN, CAPTION_PATTERN, ITEM_PATTERN
 from pincite.pdf.headings import (
     ABSTRACT_NAMES,
     REFERENCE_NAMES,
@@ -20,15 +20,12 @@ MIN_PARAGRAPH_LENGTH = 60
 # Footnotes are often only a tenth smaller than the text that they interrupt.
 SAME_SIZE_RATIO = 1.07
 MAX_STACKED_HEADING_COUNT = 3
-ABSTRACT_LABEL_PATTERN = re.compile(
-    r"(?:Abstract|ABSTRACT|Summary|SUMMARY|摘 ?要) ?[:：.—–-]|ABSTRACT "
-)
 REFERENCE_PATTERN = re.compile(r"\[?\d{1,3}[.\]]? .{0,200}?[A-Z]\..{10,400}\b(?:19|20)\d\d\b")
 MIN_REFERENCE_RUN_LENGTH = 4
 PROSE_KINDS = (ChunkKind.BODY, ChunkKind.ABSTRACT)
 
 
-@dataclass(slots=True)
+@dataclass(slots=True, eq=False)
 class Paragraph:
     page: Page
     blocks: list[Block]
@@ -93,16 +90,15 @@ def get_section_kind(heading: Heading) -> ChunkKind:
 
 
 def classify_blocks(
-    items: list[tuple[Page, Block]], body: BodyStyle, front_matter: list[Block]
+    items: list[tuple[Page, Block]], body: BodyStyle, front_matter: set[Block]
 ) -> list[Paragraph]:
     """Returns one paragraph per block that is not a heading."""
     headings = find_headings([block for _, block in items], body)
-    front_matter_ids = set(map(id, front_matter))
     open_headings: list[Heading] = []
     section_kind, section_page, is_section_start = ChunkKind.BODY, 0, False
     paragraphs = []
     for index, (page, block) in enumerate(items):
-        if id(block) in front_matter_ids:
+        if block in front_matter:
             paragraphs.append(Paragraph(page, [block], ChunkKind.FRONT_MATTER, [], False))
             continue
         heading = headings.get(index)

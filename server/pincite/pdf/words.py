@@ -22,6 +22,8 @@ MAX_WORD_GAP = 0.95
 MAX_VERTICAL_SHIFT = 0.8
 ASCENT = 0.8
 DESCENT = 0.22
+# How far a superscript or a subscript may protrude from the box of its line.
+MAX_OVERHANG = 0.15
 CAPITAL_HEIGHT = 0.68
 
 
@@ -128,22 +130,25 @@ def build_segments(
     )
     bounds = [0, *(np.flatnonzero(is_break) + 1).tolist(), len(words)]
     lefts, rights, bottoms = left.tolist(), right.tolist(), bottom.tolist()
-    middles, lengths = middle.tolist(), list(map(len, words))
+    tops, lengths = top.tolist(), list(map(len, words))
     segments = []
     for start, end in pairwise(bounds):
-        run = runs[lengths.index(max(lengths[start:end]), start)]
+        longest_index = lengths.index(max(lengths[start:end]), start)
+        run = runs[longest_index]
         # Descenders lower many words and superscripts raise a few, hence the lower tercile.
-        baseline = sorted(bottoms[start:end])[(end - start) // 3]
+        word_bottoms = sorted(bottoms[start:end])
+        baseline = word_bottoms[(end - start) // 3] if end - start > 5 else bottoms[longest_index]
         word_lefts, word_rights = lefts[start:end], rights[start:end]
+        overhang = MAX_OVERHANG * run.font_size
         segments.append(
             Line(
                 text=" ".join(words[start:end]),
                 word_lefts=word_lefts,
                 word_rights=word_rights,
                 left=min(word_lefts),
-                top=min(baseline - ASCENT * run.font_size, min(middles[start:end]) - 0.5),
+                top=min(baseline - ASCENT * run.font_size, min(tops[start:end]) + overhang),
                 right=max(word_rights),
-                bottom=max(baseline + DESCENT * run.font_size, max(middles[start:end]) + 0.5),
+                bottom=max(baseline + DESCENT * run.font_size, word_bottoms[-1] - overhang),
                 baseline=baseline,
                 font_size=run.font_size,
                 font_name=run.font_name,

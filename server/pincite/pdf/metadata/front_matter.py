@@ -1,0 +1,109 @@
+"""Combines the metadata of a paper, and tells which blocks are front matter."""
+
+import re
+from collections.abc import Mapping
+from itertools import takewhile
+
+from pincite.pdf.headings import REFERENCE_NAMES, BodyStyle, is_standard_heading
+from pincite.pdf.layout import Block, Page, ends_sentence
+from pincite.pdf.margins import find_margin_blocks
+from pincite.pdf.metadata.authors import AFFILIATION_PATTERN, choose_authors, find_authors
+from pincite.pdf.metadata.identifiers import find_arxiv_stamp, find_doi
+from pincite.pdf.metadata.publication import find_publication, find_year
+from pincite.pdf.metadata.title import MAX_TITLE_LENGTH, TitleCandidate, choose_title, find_title
+from pincite.pdf.normalization import fold_text, normalize_word
+from pincite.pdf.types import PaperMetadata
+
+# A cover page and the paper's own first page.
+FRONT_PAGE_COUNT = 2
+MAX_NOTE_LENGTH = 600
+MIN_ABSTRACT_LENGTH = 200
+NOTICE_PATTERN = re.compile(
+    r"^\W{0,3}(?:key ?words?|index terms|ccs concepts|acm reference|citation|editor|e-?mail"
+    r"|correspond\w+|received|accepted|published|submitted|copyright|doi|to (?:cite|link))\b ?[:\d—]"
+    r"|©|^permission to make|creative commons|all rights reserved|\w@\w+\.\w|corresponding author"
+    r"|contributed equally|equal contribution|^https?://\S+$|\bdoi(?::|\.org)",
+    re.IGNORECASE,
+)
+
+
+def clean_info_value(value: str) -> str:
+    text = re.sub(r"</?\w{1,10}>", "", value[: 10 * MAX_TITLE_LENGTH])
+    return " ".join(filter(None, map(normalize_word, text.split())))
+
+
+def list_blocks_before_references(pages: list[Page]) -> list[Block]:
+    blocks = (block for page in pages for block in page.blocks)
+    return list(
+        takewhile(lambda block: not REFERENCE_NAMES.fullmatch(fold_text(block.text[:40])), blocks)
+    )
+
+
+def list_header_blocks(title: TitleCandidate, author_blocks: list[Block]) -> list[Block]:
+    """Returns the title, the authors and the short blocks around them, up to the first text."""
+    text_tops = [
+        block.top
+        for block in title.page.blocks
+        if block.top > title.blocks[0].top
+        and block not in author_blocks
+        and (is_standard_heading(block.text) or is_paragraph(block))
+    ]
+    # Without authors this may not be a paper, and what follows the title is content.
+    bottom = min(text_tops, default=0.0) if author_blocks else 0.0
+    others = [
+        block
+        for block in title.page.blocks
+        if block.bottom < bottom
+        and (AFFILIATION_PATTERN.search(block.text) or not ends_sentence(block.text))
+    ]
+    return [*title.blocks, *(block for block in author_blocks if not is_paragraph(block)), *others]
+
+
+def is_paragraph(block: Block) -> bool:
+    lowercase_count = sum(word.islower() for word in block.text.split())
+    is_mostly_lowercase = lowercase_count > 0.6 * block.text.count(" ")
+    return is_mostly_lowercase and (
+        len(block.text) >= MIN_ABSTRACT_LENGTH or ends_sentence(block.text)
+    )
+
+
+def get_creation_year(info: Mapping[str, str]) -> int | None:
+    match = re.match(r"(?:D:)?(199\d|20\d\d)", info["CreationDate"])
+    return int(match[1]) if match else None
+
+
+def read_front_matter(
+    pages: list[Page], body: BodyStyle, raw_info: Mapping[str, str]
+) -> tuple[PaperMetadata, list[Block]]:
+    """Returns the metadata, and the blocks that describe the paper instead of belonging to it."""
+    info = {key: clean_info_value(value) for key, value in raw_info.items()}
+    front_pages = [page for page in pages[:FRONT_PAGE_COUNT] if not page.needs_ocr]
+    title = find_title(front_pages, body, info["Title"])
+    printed_names, author_blocks = find_authors(title) if title else ([], [])
+
+    blocks = list_blocks_before_references(front_pages)
+    margin_blocks = [
+        block for page in front_pages for block in find_margin_blocks(page) if block in blocks
+    ]
+    notes = [block for block in blocks if len(block.text) <= MAX_NOTE_LENGTH]
+    header_blocks = list_header_blocks(title, author_blocks) if title else []
+    notices = [block for block in notes if NOTICE_PATTERN.search(block.text)]
+    margin_texts = [block.text for block in margin_blocks if not is_paragraph(block)]
+    note_texts = [block.text for block in notes if block in notices or not is_paragraph(block)]
+    publication = find_publication([*margin_texts, info["Subject"]])
+    stamp = find_arxiv_stamp(blocks)
+    metadata = PaperMetadata(
+        title=choose_title(
+            title.text if title else "", info["Title"][:MAX_TITLE_LENGTH], front_pages
+        ),
+        authors=choose_authors(printed_names, info["Author"], " ".join(b.text for b in blocks)),
+        year=publication.year
+        or (int(stamp["year"]) if stamp else find_year(margin_texts, note_texts))
+        or get_creation_year(info),
+        venue=publication.venue,
+        volume=publication.volume,
+        pages=publication.pages,
+        doi=find_doi(f"{info['Subject']} {info['Title']}", margin_blocks, notes),
+        arxiv_id=stamp["id"] if stamp else None,
+    )
+    return metadata, header_blocks + notices
