@@ -1,7 +1,7 @@
 import { requestApi } from '@/src/api/client';
 import type { Schemas } from '@/src/api/types';
 
-type CreditEntry = Schemas['CreditEntry'];
+type CreditEntry = Schemas['CreditEntryResponse'];
 
 export interface CreditChange extends Pick<CreditEntry, 'id' | 'reason' | 'createdAt'> {
     credits: number;

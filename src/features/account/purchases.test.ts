@@ -1,7 +1,12 @@
 import { useAccountStore } from '@/src/stores/useAccountStore';
 import { syncEverything } from '@/src/sync/engine';
 import type { FakeServices } from '@/src/testing/fakeServices';
-import { HttpError, type InMemoryApi, installInMemoryApi, restartApp } from '@/src/testing/inMemoryApi';
+import {
+    HttpError,
+    type InMemoryApi,
+    installInMemoryApi,
+    restartApp,
+} from '@/src/testing/inMemoryApi';
 
 import { countPendingPurchases, purchaseProduct, restorePurchases } from './purchases';
 
@@ -44,18 +49,23 @@ test('credits once when the first response was lost', async () => {
     expect(getBalance()).toBe(600);
 });
 
-test.each([new HttpError(503, 'purchases_unavailable'), new HttpError(404, 'unknown')])('keeps a purchase after status $status', async (error) => {
-    api.failNext('post', '/purchases', error);
+test.each([new HttpError(503, 'purchases_unavailable'), new HttpError(404, 'unknown')])(
+    'keeps a purchase after status $status',
+    async (error) => {
+        api.failNext('post', '/purchases', error);
 
-    await purchaseProduct('credits_500');
+        await purchaseProduct('credits_500');
 
-    expect(countPendingPurchases()).toBe(1);
-});
+        expect(countPendingPurchases()).toBe(1);
+    },
+);
 
 test('drops a purchase that belongs to another account', async () => {
     api.failNext('post', '/purchases', new HttpError(409, 'purchase_already_used'));
 
-    await expect(purchaseProduct('credits_500')).rejects.toMatchObject({ code: 'purchase_already_used' });
+    await expect(purchaseProduct('credits_500')).rejects.toMatchObject({
+        code: 'purchase_already_used',
+    });
 
     expect(countPendingPurchases()).toBe(0);
 });

@@ -20,10 +20,14 @@ const renderScreen = async () => {
     return view;
 };
 /** A dialog's button comes after a row with the same name. */
-const pressButton = (name: string | RegExp) => act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!));
+const pressButton = (name: string | RegExp) =>
+    act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!));
 
 const createPendingPurchase = async () => {
-    services.billing.purchase.mockResolvedValue({ productId: 'credits_500', storeTransactionId: 'transaction-1' });
+    services.billing.purchase.mockResolvedValue({
+        productId: 'credits_500',
+        storeTransactionId: 'transaction-1',
+    });
     api.failNext('post', '/purchases', 'network');
     await purchaseProduct('credits_500');
 };
@@ -33,7 +37,12 @@ beforeEach(async () => {
 });
 
 test("shows the server's current monthly and pack credits", async () => {
-    api.account.user = { ...api.account.user, creditsBalance: 564, monthlyCredits: 64, packCredits: 500 };
+    api.account.user = {
+        ...api.account.user,
+        creditsBalance: 564,
+        monthlyCredits: 64,
+        packCredits: 500,
+    };
 
     await renderScreen();
 

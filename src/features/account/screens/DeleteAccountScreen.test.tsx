@@ -18,7 +18,9 @@ test('deletes the account and signs out', async () => {
 
     await confirmDeletion();
 
-    expect(api.requests).toContainEqual(expect.objectContaining({ method: 'delete', route: '/account' }));
+    expect(api.requests).toContainEqual(
+        expect.objectContaining({ method: 'delete', route: '/account' }),
+    );
     expect(useSessionStore.getState()).toMatchObject({ status: 'signedOut', isExpired: false });
 });
 

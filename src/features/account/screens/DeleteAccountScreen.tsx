@@ -26,6 +26,9 @@ const DeleteAccountScreen: React.FC = () => {
         showToast({ message: t('deletion.done') });
     });
 
+    if (!user) {
+        return null;
+    }
     const footer = (
         <>
             <RetryBanner error={deletion.error} onRetry={deletion.run} />
@@ -47,7 +50,7 @@ const DeleteAccountScreen: React.FC = () => {
     return (
         <SheetScreen title={t('deletion.title')} onClose={navigation.goBack} footer={footer}>
             <AppText color="on-surface-variant">
-                {t('deletion.message', { email: user?.email })}
+                {t('deletion.message', { email: user.email })}
             </AppText>
             <IconList
                 color="error"
@@ -57,7 +60,7 @@ const DeleteAccountScreen: React.FC = () => {
                     { icon: 'wallet-outline', text: t('deletion.credits') },
                 ]}
             />
-            {user?.plan === 'pro' && <Banner tone="warning" message={t('deletion.subscription')} />}
+            {user.plan === 'pro' && <Banner tone="warning" message={t('deletion.subscription')} />}
         </SheetScreen>
     );
 };

@@ -17,7 +17,8 @@ const renderWithDownloads = async (...titles: string[]) => {
     await act(async () => {});
     return services.files.contents;
 };
-const pressButton = (name: string) => act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!));
+const pressButton = (name: string) =>
+    act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!));
 
 test('removes one download', async () => {
     const files = await renderWithDownloads('Naps', 'Spindles');

@@ -16,10 +16,13 @@ let api: InMemoryApi;
 let services: FakeServices;
 
 const renderPaywall = async (reason: PaywallReason) => {
-    renderWithProviders(<PaywallScreen route={{ key: 'paywall', name: 'Paywall', params: { reason } }} />);
+    renderWithProviders(
+        <PaywallScreen route={{ key: 'paywall', name: 'Paywall', params: { reason } }} />,
+    );
     await act(async () => {});
 };
-const pressButton = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const pressButton = (name: string) =>
+    act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 beforeEach(async () => {
     ({ api, services } = await installInMemoryApi());
@@ -28,7 +31,10 @@ beforeEach(async () => {
         { id: 'credits_500', displayPrice: '$5' },
         { id: 'credits_2000', displayPrice: '$16' },
     ]);
-    services.billing.purchase.mockImplementation(async (productId) => ({ productId, storeTransactionId: 'transaction-1' }));
+    services.billing.purchase.mockImplementation(async (productId) => ({
+        productId,
+        storeTransactionId: 'transaction-1',
+    }));
 });
 
 test.each([
@@ -86,12 +92,16 @@ test('stops waiting for a slow store on Cancel', async () => {
 
 test('credits a payment that the store completes after Cancel', async () => {
     let completePayment: (transaction: StoreTransaction) => void = () => {};
-    services.billing.purchase.mockReturnValue(new Promise((resolve) => (completePayment = resolve)));
+    services.billing.purchase.mockReturnValue(
+        new Promise((resolve) => (completePayment = resolve)),
+    );
     await renderPaywall('packs');
     await pressButton('Continue');
     await pressButton('Cancel');
 
-    await act(async () => completePayment({ productId: 'credits_500', storeTransactionId: 'late' }));
+    await act(async () =>
+        completePayment({ productId: 'credits_500', storeTransactionId: 'late' }),
+    );
 
     expect(api.account.user.packCredits).toBe(500);
 });

@@ -3,7 +3,12 @@ import React from 'react';
 
 import { useSessionStore } from '@/src/stores/useSessionStore';
 import type { FakeServices } from '@/src/testing/fakeServices';
-import { defineRoute, HttpError, type InMemoryApi, installInMemoryApi } from '@/src/testing/inMemoryApi';
+import {
+    defineRoute,
+    HttpError,
+    type InMemoryApi,
+    installInMemoryApi,
+} from '@/src/testing/inMemoryApi';
 import { SIGN_IN_CODE } from '@/src/testing/inMemoryApi/routes/account';
 import { renderWithProviders } from '@/src/testing/renderWithProviders';
 
@@ -16,15 +21,19 @@ const renderScreen = async () => {
     renderWithProviders(<SignInScreen />);
     await act(async () => {});
 };
-const pressButton = (name: string | RegExp) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
-const enterCode = (code: string) => act(async () => fireEvent.changeText(screen.getByLabelText('Code'), code));
+const pressButton = (name: string | RegExp) =>
+    act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const enterCode = (code: string) =>
+    act(async () => fireEvent.changeText(screen.getByLabelText('Code'), code));
 const submitEmail = async (email = 'ada@example.org') => {
     await renderScreen();
     fireEvent.changeText(screen.getByLabelText('E-mail'), email);
     await pressButton('Send me a code');
 };
-const getRequestBodies = (route: string) => api.requests.filter((request) => request.route === route).map(({ body }) => body);
-const expectSignedIn = () => waitFor(() => expect(useSessionStore.getState().status).toBe('signedIn'));
+const getRequestBodies = (route: string) =>
+    api.requests.filter((request) => request.route === route).map(({ body }) => body);
+const expectSignedIn = () =>
+    waitFor(() => expect(useSessionStore.getState().status).toBe('signedIn'));
 
 beforeEach(async () => {
     ({ api, services } = await installInMemoryApi({ isSignedIn: false }));
@@ -132,13 +141,18 @@ describe('Apple and Google', () => {
 
     test("sends the provider's credential with the server's nonce", async () => {
         services.platformSignIn.providers = ['apple'];
-        services.platformSignIn.authorize.mockResolvedValue({ idToken: 'id', authorizationCode: 'code' });
+        services.platformSignIn.authorize.mockResolvedValue({
+            idToken: 'id',
+            authorizationCode: 'code',
+        });
         await renderScreen();
 
         await pressButton('Continue with Apple');
 
         await expectSignedIn();
-        expect(getRequestBodies('/auth/platform')).toEqual([{ provider: 'apple', nonce: 'nonce', idToken: 'id', authorizationCode: 'code' }]);
+        expect(getRequestBodies('/auth/platform')).toEqual([
+            { provider: 'apple', nonce: 'nonce', idToken: 'id', authorizationCode: 'code' },
+        ]);
     });
 
     test('shows no error when the user cancels', async () => {

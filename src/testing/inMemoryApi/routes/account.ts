@@ -11,7 +11,9 @@ export const accountRoutes = [
         if (body.code !== SIGN_IN_CODE) throw new HttpError(401, 'invalid_code');
         return { token, user };
     }),
-    defineRoute('get', '/auth/providers', () => ({ providers: ['apple' as const, 'google' as const] })),
+    defineRoute('get', '/auth/providers', () => ({
+        providers: ['apple' as const, 'google' as const],
+    })),
     defineRoute('post', '/auth/nonce', () => ({ nonce: SIGN_IN_NONCE })),
     defineRoute('post', '/auth/platform', ({ account: { token, user }, body }) => {
         if (body.nonce !== SIGN_IN_NONCE) throw new HttpError(401, 'invalid_id_token');
