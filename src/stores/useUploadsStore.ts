@@ -17,7 +17,7 @@ import {
 export type { UploadJob };
 
 export const MAX_FILE_SIZE_BYTES = 100 * 1024 * 1024;
-export const MAX_TITLE_LENGTH = 500;
+export const MAX_TITLE_LENGTH = 1_000;
 
 /** A temporary file at `uri`, or a `FileStorage` file at `path`. The queue takes either over. */
 export type UploadFile = { name: string; sizeBytes: number } & ({ uri: string } | { path: string });
