@@ -15,6 +15,7 @@ export const TEXT_VARIANTS = {
     control: 'font-sans text-control',
     paperTitle: 'font-serif-semibold text-paper-title',
     quote: 'font-serif text-body',
+    quoteStrong: 'font-serif-semibold text-body',
     reading: 'font-serif text-reading',
     subtitle: 'font-serif-semibold text-subtitle',
     title: 'font-serif-semibold text-title',

@@ -20,7 +20,7 @@ import type { Navigator } from './types';
 import { setSelection } from './useLibraryViewStore';
 
 /** The server's limit on a thread's scope. */
-const MAX_SCOPE_DOCUMENT_COUNT = 500;
+const MAX_SCOPE_DOCUMENT_COUNT = 1_000;
 
 const t = i18n.getFixedT(null, 'library');
 
@@ -58,7 +58,10 @@ export const downloadAll = (documents: Document[]): Promise<void> => {
 
 export const askAbout = (
     navigation: Navigator,
-    { documentIds = [], collectionId = null }: { documentIds?: string[]; collectionId?: string | null },
+    {
+        documentIds = [],
+        collectionId = null,
+    }: { documentIds?: string[]; collectionId?: string | null },
 ): void => {
     if (documentIds.length > MAX_SCOPE_DOCUMENT_COUNT) {
         const message = t('selection.tooManyToAsk', { count: MAX_SCOPE_DOCUMENT_COUNT });

@@ -174,6 +174,7 @@ export const libraryStrings = {
         keepEditing: 'Keep editing',
         retracted: 'This paper has been retracted.',
         abstractOnly: 'Only the abstract was available.',
+        noFile: 'If you have the PDF, you can add it yourself.',
         openSource: 'Open source page',
         delete: 'Delete paper',
         removedTitle: 'Source removed',

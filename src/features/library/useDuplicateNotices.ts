@@ -21,7 +21,9 @@ export const useDuplicateNotices = (openDocument: (documentId: string) => void):
         if (!document) return;
         const message = t('add.duplicate', { title: document.title });
         const open = () => openDocument(document.id);
-        showToast(shouldOpen ? { message } : { message, actionLabel: t('actions.open'), onAction: open });
+        showToast(
+            shouldOpen ? { message } : { message, actionLabel: t('actions.open'), onAction: open },
+        );
         if (shouldOpen) open();
     });
 

@@ -30,9 +30,11 @@ export type LibraryRow = { key: string } & (
 type DocumentLookup = (documentId: string) => Document | undefined;
 
 /** A row keeps its identity across keystrokes, so that the list skips rendering it again. */
-const getDocumentRow = memoizeByReference(
-    (document: Document): LibraryRow => ({ type: 'document', key: document.id, document }),
-);
+const getDocumentRow = memoizeByReference((document: Document): LibraryRow => ({
+    type: 'document',
+    key: document.id,
+    document,
+}));
 
 const addHeading = (
     section: Extract<LibraryRow, { type: 'heading' }>['section'],
@@ -48,7 +50,9 @@ const buildHighlightRows = (
     const rows = matches.flatMap((highlight): LibraryRow[] => {
         const document = findDocument(highlight.documentId);
         if (!document) return [];
-        return [{ type: 'hit', key: highlight.id, hit: createHighlightHit(highlight, document), terms }];
+        return [
+            { type: 'hit', key: highlight.id, hit: createHighlightHit(highlight, document), terms },
+        ];
     });
     if (rows.length === MAX_HIGHLIGHT_HITS) rows.push({ type: 'truncation', key: 'truncation' });
     return rows;
@@ -64,7 +68,14 @@ const buildPassageRows = (
     return search.passages.flatMap((passage, index): LibraryRow[] => {
         const document = findDocument(passage.documentId ?? '');
         if (!document) return [];
-        return [{ type: 'hit', key: `passage-${index}`, hit: createPassageHit(passage, document), terms }];
+        return [
+            {
+                type: 'hit',
+                key: `passage-${index}`,
+                hit: createPassageHit(passage, document),
+                terms,
+            },
+        ];
     });
 };
 

@@ -12,7 +12,12 @@ interface CardStatusRowProps extends React.PropsWithChildren {
 }
 
 /** The bottom of a library card: the type icon, then `children`, which wrap. */
-const CardStatusRow: React.FC<CardStatusRowProps> = ({ icon, trailing, errorMessage, children }) => (
+const CardStatusRow: React.FC<CardStatusRowProps> = ({
+    icon,
+    trailing,
+    errorMessage,
+    children,
+}) => (
     <View className="pl-[76px]">
         {errorMessage !== undefined && (
             <AppText variant="secondary" color="error" className="pr-3 pt-1">

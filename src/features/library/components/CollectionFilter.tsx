@@ -41,7 +41,11 @@ const CollectionFilter: React.FC = () => {
                     </View>
                 ))}
                 {collections.length === 0 && (
-                    <Chip icon="add" label={t('collections.create')} onPress={promptNewCollection} />
+                    <Chip
+                        icon="add"
+                        label={t('collections.create')}
+                        onPress={promptNewCollection}
+                    />
                 )}
             </ScrollView>
             <IconButton

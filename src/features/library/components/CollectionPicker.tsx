@@ -23,15 +23,17 @@ const CollectionPicker: React.FC<CollectionPickerProps> = ({ collectionId, onCha
         <View>
             <AppText variant="bodyStrong">{t('collections.pickerLabel')}</AppText>
             <View className="flex-row flex-wrap gap-x-2">
-                {[{ id: undefined, name: t('collections.none') }, ...collections].map(({ id, name }) => (
-                    <Chip
-                        key={id ?? 'none'}
-                        label={name}
-                        icon={id === selectedId ? 'checkmark' : undefined}
-                        isSelected={id === selectedId}
-                        onPress={() => onChange(id)}
-                    />
-                ))}
+                {[{ id: undefined, name: t('collections.none') }, ...collections].map(
+                    ({ id, name }) => (
+                        <Chip
+                            key={id ?? 'none'}
+                            label={name}
+                            icon={id === selectedId ? 'checkmark' : undefined}
+                            isSelected={id === selectedId}
+                            onPress={() => onChange(id)}
+                        />
+                    ),
+                )}
                 <Chip
                     icon="add"
                     label={t('collections.create')}

@@ -35,7 +35,11 @@ const DocumentActionList: React.FC<DocumentActionListProps> = ({ document, onDel
                     onPress={() => navigation.navigate('AddToCollection', { documentIds: [id] })}
                 />
                 {document.processing === 'ready' && (
-                    <ListRow icon={askAction.icon} title={askAction.label} onPress={askAction.onPress} />
+                    <ListRow
+                        icon={askAction.icon}
+                        title={askAction.label}
+                        onPress={askAction.onPress}
+                    />
                 )}
                 {url ? (
                     <ListRow

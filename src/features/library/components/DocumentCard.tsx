@@ -92,7 +92,10 @@ const DocumentCard: React.FC<DocumentCardProps> = ({ document, collectionId, isO
                     }
                     trailing={
                         <>
-                            <DownloadIndicator status={download.status} progress={download.progress} />
+                            <DownloadIndicator
+                                status={download.status}
+                                progress={download.progress}
+                            />
                             {trailingControl}
                         </>
                     }

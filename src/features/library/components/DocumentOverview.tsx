@@ -12,7 +12,7 @@ import { isProcessing } from '@/src/stores/useDocumentsStore';
 import { joinLabels } from '@/src/utils/labels';
 
 import { attachPdf } from '../addActions';
-import { retryProcessing } from '../documentActions';
+import { canAttachPdf, retryProcessing } from '../documentActions';
 import { formatAddedLabel, getProcessingStep } from '../documentLabels';
 import CardProgress from './CardProgress';
 import DocumentThumbnail from './DocumentThumbnail';
@@ -53,9 +53,9 @@ const DocumentOverview: React.FC<{ document: Document }> = ({ document }) => {
                     onAction={() => retryProcessing(id)}
                 />
             )}
-            {document.isAbstractOnly && (
+            {canAttachPdf(document) && (
                 <Banner
-                    message={t('details.abstractOnly')}
+                    message={t(document.isAbstractOnly ? 'details.abstractOnly' : 'details.noFile')}
                     actionLabel={t('actions.attach')}
                     onAction={() => attachPdf(id)}
                 />

@@ -48,7 +48,11 @@ const DocumentStatus: React.FC<DocumentStatusProps> = ({ document, showActions }
                 <>
                     <Badge label={t('status.abstractOnly')} />
                     {showActions && (
-                        <CardAction label={t('actions.attach')} title={title} onPress={handleAttach} />
+                        <CardAction
+                            label={t('actions.attach')}
+                            title={title}
+                            onPress={handleAttach}
+                        />
                     )}
                 </>
             );

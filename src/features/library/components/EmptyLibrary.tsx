@@ -63,7 +63,13 @@ const EmptyLibrary: React.FC = () => {
             <SyncBanner />
             {getAddActions(navigation).map(({ label, subtitle, icon, onPress }) => (
                 <Card key={label}>
-                    <ListRow hasIconTile title={label} subtitle={subtitle} icon={icon} onPress={onPress} />
+                    <ListRow
+                        hasIconTile
+                        title={label}
+                        subtitle={subtitle}
+                        icon={icon}
+                        onPress={onPress}
+                    />
                 </Card>
             ))}
             <Button

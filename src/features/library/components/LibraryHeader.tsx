@@ -55,7 +55,10 @@ const LibraryHeader: React.FC<LibraryHeaderProps> = ({
     const collection = useFilteredCollection();
 
     const handleAdd = () =>
-        showActionMenu({ title: t('add.title'), actions: getAddActions(navigation, collection?.id) });
+        showActionMenu({
+            title: t('add.title'),
+            actions: getAddActions(navigation, collection?.id),
+        });
 
     const handleSort = () =>
         showActionMenu({
@@ -68,7 +71,15 @@ const LibraryHeader: React.FC<LibraryHeaderProps> = ({
             })),
         });
 
-    const addButton = <IconButton icon="add" size={30} color="primary" label={t('add.title')} onPress={handleAdd} />;
+    const addButton = (
+        <IconButton
+            icon="add"
+            size={30}
+            color="primary"
+            label={t('add.title')}
+            onPress={handleAdd}
+        />
+    );
     if (isLibraryEmpty) return <Header title={t('title')} right={addButton} />;
 
     const browsingProps = {
@@ -96,12 +107,16 @@ const LibraryHeader: React.FC<LibraryHeaderProps> = ({
                     onPress={() => setSelection(isAllSelected ? [] : getIds(listedDocuments))}
                 />
             ),
-            right: <HeaderTextButton isEmphasized label={t('common:done')} onPress={endSelection} />,
+            right: (
+                <HeaderTextButton isEmphasized label={t('common:done')} onPress={endSelection} />
+            ),
         };
     };
 
     return (
-        <Header {...(selectedDocuments ? getSelectingProps(selectedDocuments.length) : browsingProps)}>
+        <Header
+            {...(selectedDocuments ? getSelectingProps(selectedDocuments.length) : browsingProps)}
+        >
             <View className="w-full max-w-column gap-1 self-center pb-1.5">
                 <SearchField
                     className="mx-4"

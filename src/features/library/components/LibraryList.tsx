@@ -58,10 +58,16 @@ const LibraryList: React.FC<LibraryListProps> = (props) => {
                         onOpen={onOpen}
                     />
                 )}
-                {row.type === 'heading' && <SectionTitle title={t(`search.${row.section}`)} className="pt-1" />}
-                {row.type === 'hit' && <SearchHitCard hit={row.hit} terms={row.terms} onOpen={onOpen} />}
+                {row.type === 'heading' && (
+                    <SectionTitle title={t(`search.${row.section}`)} className="pt-1" />
+                )}
+                {row.type === 'hit' && (
+                    <SearchHitCard hit={row.hit} terms={row.terms} onOpen={onOpen} />
+                )}
                 {row.type === 'truncation' && (
-                    <AppText variant="secondary">{t('search.truncated', { count: MAX_HIGHLIGHT_HITS })}</AppText>
+                    <AppText variant="secondary">
+                        {t('search.truncated', { count: MAX_HIGHLIGHT_HITS })}
+                    </AppText>
                 )}
                 {row.type === 'passageStatus' && <PassageSearchStatus search={row.search} />}
             </View>

@@ -36,9 +36,13 @@ const NoResults: React.FC<NoResultsProps> = ({ query, isFiltered }) => {
         <EmptyState
             icon="search-outline"
             title={t('search.emptyTitle')}
-            message={t(isFiltered ? 'search.emptyCollectionMessage' : 'search.emptyMessage', { query })}
+            message={t(isFiltered ? 'search.emptyCollectionMessage' : 'search.emptyMessage', {
+                query,
+            })}
             actionLabel={t(isFiltered ? 'search.searchAll' : 'add.find')}
-            onAction={() => (isFiltered ? setCollectionFilter(null) : navigation.navigate('FindPaper'))}
+            onAction={() =>
+                isFiltered ? setCollectionFilter(null) : navigation.navigate('FindPaper')
+            }
         />
     );
 };

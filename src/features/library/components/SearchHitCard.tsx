@@ -22,7 +22,9 @@ const SearchHitCard: React.FC<SearchHitCardProps> = ({ hit, terms, onOpen }) => 
     const { t } = useTranslation('library');
     const colors = useThemeColors();
     const { highlight, target } = hit;
-    const barColor = highlight ? colors[`highlight-${highlight.color}`] : colors['primary-container'];
+    const barColor = highlight
+        ? colors[`highlight-${highlight.color}`]
+        : colors['primary-container'];
 
     const renderSnippet = (text: string, matchVariant: TextVariant) =>
         buildSnippet(text, terms).map((part, index) =>
@@ -45,13 +47,21 @@ const SearchHitCard: React.FC<SearchHitCardProps> = ({ hit, terms, onOpen }) => 
                 {!!highlight?.note && (
                     <View className="flex-row gap-1.5">
                         <Icon name="create-outline" size={16} color="on-surface-variant" />
-                        <AppText variant="secondary" color="on-surface" numberOfLines={3} className="flex-1">
+                        <AppText
+                            variant="secondary"
+                            color="on-surface"
+                            numberOfLines={3}
+                            className="flex-1"
+                        >
                             {renderSnippet(highlight.note, 'secondaryStrong')}
                         </AppText>
                     </View>
                 )}
                 <AppText variant="secondary" numberOfLines={2}>
-                    {joinLabels(formatSourceLabel(hit.document), t('search.page', { page: target.page }))}
+                    {joinLabels(
+                        formatSourceLabel(hit.document),
+                        t('search.page', { page: target.page }),
+                    )}
                 </AppText>
             </View>
         </Card>

@@ -42,13 +42,21 @@ const SyncBanner: React.FC<{ className?: string }> = ({ className }) => {
                     icon: 'trash-outline',
                     isDestructive: true,
                     onPress: () =>
-                        TABLES.forEach((table) => table.discardRejectedEdits().catch(showErrorToast)),
+                        TABLES.forEach((table) =>
+                            table.discardRejectedEdits().catch(showErrorToast),
+                        ),
                 },
             ],
         });
 
     if (!isOnline) {
-        return <Banner className={className} icon="cloud-offline-outline" message={t('sync.offline')} />;
+        return (
+            <Banner
+                className={className}
+                icon="cloud-offline-outline"
+                message={t('sync.offline')}
+            />
+        );
     }
     if (rejectionCodes.length > 0) {
         return (

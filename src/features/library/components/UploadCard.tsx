@@ -59,8 +59,10 @@ const UploadCard: React.FC<{ job: UploadJob }> = ({ job }) => {
     };
 
     const renderState = () => {
-        if (progress !== null) return <CardProgress label={t('status.uploading')} progress={progress} />;
-        if (!hasFailed) return <Badge label={t('status.waitingToUpload')} tone="warning" icon="sync" />;
+        if (progress !== null)
+            return <CardProgress label={t('status.uploading')} progress={progress} />;
+        if (!hasFailed)
+            return <Badge label={t('status.waitingToUpload')} tone="warning" icon="sync" />;
         return (
             <>
                 <Badge label={t('status.uploadFailed')} tone="error" />

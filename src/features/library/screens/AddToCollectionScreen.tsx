@@ -22,7 +22,10 @@ import {
 import { filterByCollection, promptNewCollection } from '../collectionActions';
 import { endSelection } from '../useLibraryViewStore';
 
-const AddToCollectionScreen: React.FC<RootScreenProps<'AddToCollection'>> = ({ navigation, route }) => {
+const AddToCollectionScreen: React.FC<RootScreenProps<'AddToCollection'>> = ({
+    navigation,
+    route,
+}) => {
     const { documentIds } = route.params;
     const { t } = useTranslation(['library', 'common']);
     const collections = useCollections();
@@ -44,7 +47,9 @@ const AddToCollectionScreen: React.FC<RootScreenProps<'AddToCollection'>> = ({ n
                 key={id}
                 role="checkbox"
                 title={name}
-                subtitle={count > 0 && !isChecked ? t('collections.containsSome', { count }) : undefined}
+                subtitle={
+                    count > 0 && !isChecked ? t('collections.containsSome', { count }) : undefined
+                }
                 isChecked={isChecked}
                 onPress={() => toggleMembership(documentIds, id).catch(showErrorToast)}
             />
@@ -55,7 +60,9 @@ const AddToCollectionScreen: React.FC<RootScreenProps<'AddToCollection'>> = ({ n
         <SheetScreen
             title={t('actions.collections')}
             onClose={navigation.goBack}
-            trailing={<HeaderTextButton isEmphasized label={t('common:done')} onPress={handleDone} />}
+            trailing={
+                <HeaderTextButton isEmphasized label={t('common:done')} onPress={handleDone} />
+            }
             footer={
                 <Button
                     variant="tonal"

@@ -33,7 +33,10 @@ const INPUT_PROPS: Record<MetadataField, TextInputProps> = {
     doi: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
 };
 
-const DocumentDetailsScreen: React.FC<RootScreenProps<'DocumentDetails'>> = ({ navigation, route }) => {
+const DocumentDetailsScreen: React.FC<RootScreenProps<'DocumentDetails'>> = ({
+    navigation,
+    route,
+}) => {
     const { t } = useTranslation(['library', 'common']);
     const document = useDocument(route.params.documentId);
     // Only edited fields are held here, so a sync updates the others and never resets these.

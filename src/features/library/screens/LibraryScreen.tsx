@@ -35,19 +35,13 @@ const LibraryScreen: React.FC = () => {
 
     const isLibraryEmpty = !hasDocuments && !hasUploads;
     const selectedDocuments =
-        selectedIds && hasDocuments ? [...selectedIds].flatMap((id) => getDocument(id) ?? []) : null;
+        selectedIds && hasDocuments
+            ? [...selectedIds].flatMap((id) => getDocument(id) ?? [])
+            : null;
 
     const handleOpen = useCallback(
-        (target: ReaderTarget) => {
-            const { documentId } = target;
-            if (getDocument(documentId)?.fileVersion === 0) {
-                navigation.navigate('DocumentDetails', { documentId });
-            } else if (isWideLayout) {
-                setPaneTarget(target);
-            } else {
-                navigation.navigate('Reader', target);
-            }
-        },
+        (target: ReaderTarget) =>
+            isWideLayout ? setPaneTarget(target) : navigation.navigate('Reader', target),
         [navigation, isWideLayout],
     );
 
@@ -90,7 +84,11 @@ const LibraryScreen: React.FC = () => {
             secondary={
                 paneTarget &&
                 paneDocument && (
-                    <ReaderView key={paneDocument.id} {...paneTarget} onClose={() => setPaneTarget(null)} />
+                    <ReaderView
+                        key={paneDocument.id}
+                        {...paneTarget}
+                        onClose={() => setPaneTarget(null)}
+                    />
                 )
             }
         />

@@ -18,8 +18,10 @@ const listByTitle = memoizeByReference((records: ReadonlyMap<string, Document>) 
         .map(({ document }) => document),
 );
 
-export const sortDocuments = (records: ReadonlyMap<string, Document>, order: SortOrder): Document[] =>
-    order === 'title' ? listByTitle(records) : listDocuments(records);
+export const sortDocuments = (
+    records: ReadonlyMap<string, Document>,
+    order: SortOrder,
+): Document[] => (order === 'title' ? listByTitle(records) : listDocuments(records));
 
 export const searchDocuments = (documents: Document[], terms: string[]): Document[] =>
     terms.length === 0

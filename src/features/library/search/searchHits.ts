@@ -1,3 +1,4 @@
+import { convertQuadToBox } from '@/pdf-viewer/geometry';
 import type { Citation, Document, Highlight } from '@/src/api/types';
 
 import type { ReaderTarget } from '../types';
@@ -7,14 +8,8 @@ export interface SearchHit {
     document: Document;
     text: string;
     highlight?: Highlight;
-    target: ReaderTarget;
+    target: ReaderTarget & { page: number };
 }
-
-const convertQuadToBox = (quad: number[]): number[] => {
-    const xValues = quad.filter((_, index) => index % 2 === 0);
-    const yValues = quad.filter((_, index) => index % 2 === 1);
-    return [Math.min(...xValues), Math.min(...yValues), Math.max(...xValues), Math.max(...yValues)];
-};
 
 export const createHighlightHit = (highlight: Highlight, document: Document): SearchHit => ({
     document,
@@ -34,7 +29,7 @@ export const createPassageHit = (passage: Citation, document: Document): SearchH
     text: passage.quote,
     target: {
         documentId: document.id,
-        page: passage.page ?? undefined,
+        page: passage.page ?? 1,
         bbox: passage.bbox ?? undefined,
         quote: passage.quote,
         fileVersion: passage.fileVersion ?? undefined,

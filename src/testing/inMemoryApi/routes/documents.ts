@@ -24,7 +24,9 @@ const addDocument = (account: Account, values: Partial<Document> & { id: string 
 
 /** `fileKey` holds the file's content, which stands in for its hash. */
 const uploadDocument = (account: Account, { fields, fileName, content }: MultipartBody): Document =>
-    account.documents.getAll().find(({ fileKey, deletedAt }) => fileKey === content && !deletedAt) ??
+    account.documents
+        .getAll()
+        .find(({ fileKey, deletedAt }) => fileKey === content && !deletedAt) ??
     addDocument(account, {
         id: fields.id,
         source: fields.source as Document['source'],
