@@ -319,18 +319,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("document_id", "position", name=op.f("chunks_pkey")),
     )
     op.create_index(
-        op.f("ix_chunks_document_id"),
-        "chunks",
-        ["document_id"],
-        unique=False,
-        postgresql_where=sa.text("embedding_model IS NULL"),
-    )
-    op.create_index(
         op.f("ix_chunks_document_id_paragraph_index"),
         "chunks",
         ["document_id", "paragraph_index"],
         unique=False,
     )
+    op.create_index(op.f("ix_chunks_embedding_model"), "chunks", ["embedding_model"], unique=False)
     op.create_table(
         "document_indexes",
         sa.Column("document_id", sa.Uuid(), nullable=False),
@@ -501,12 +495,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_highlights_document_id"), table_name="highlights")
     op.drop_table("highlights")
     op.drop_table("document_indexes")
+    op.drop_index(op.f("ix_chunks_embedding_model"), table_name="chunks")
     op.drop_index(op.f("ix_chunks_document_id_paragraph_index"), table_name="chunks")
-    op.drop_index(
-        op.f("ix_chunks_document_id"),
-        table_name="chunks",
-        postgresql_where=sa.text("embedding_model IS NULL"),
-    )
     op.drop_table("chunks")
     op.drop_index(op.f("ix_threads_user_id_sync_cursor"), table_name="threads")
     op.drop_table("threads")

@@ -2,7 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ARRAY, JSON, REAL, ForeignKey, Index, text
+from sqlalchemy import ARRAY, JSON, REAL, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pincite.models.base import Base
@@ -17,7 +17,7 @@ class Chunk(Base):
     __tablename__ = "chunks"
     __table_args__ = (
         Index(None, "document_id", "paragraph_index"),
-        Index(None, "document_id", postgresql_where=text("embedding_model IS NULL")),
+        Index(None, "embedding_model"),
     )
 
     document_id: Mapped[UUID] = mapped_column(

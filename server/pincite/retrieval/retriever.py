@@ -94,6 +94,9 @@ class Retriever:
         ranking = await self._rank(parse_query(query, context), limit, sources)
         return self._build_passages(ranking.ranges) if ranking.is_supported else []
 
+    async def search_sentences(self, query: str, limit: int) -> list[Passage]:
+        return await self.search_passages(query, limit)
+
     async def search_sources(self, query: str, limit: int) -> list[Source]:
         return [passage.source for passage in await self.find_mentions(query)][:limit]
 
