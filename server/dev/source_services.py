@@ -69,7 +69,9 @@ class SamplePaperIndex:
         return sorted(filter(get_score, self._papers), key=get_score, reverse=True)[:limit]
 
     async def get_paper(self, identifiers: PaperIdentifiers) -> PaperRecord | None:
-        return next((paper for paper in self._papers if paper.identifiers.overlaps(identifiers)), None)
+        return next(
+            (paper for paper in self._papers if paper.identifiers.overlaps(identifiers)), None
+        )
 
 
 class SampleWebSearch:

@@ -11,7 +11,7 @@ from pincite.context import Context
 from pincite.credits.plans import ALLOWANCES
 from pincite.documents.steps import schedule_step
 from pincite.errors import InvalidInputError, TooLargeError, UnsupportedMediaError
-from pincite.models.document import Document, ProcessingStep
+from pincite.models.document import Document, FileOrigin, ProcessingStep
 from pincite.models.user import User
 from pincite.pdf.errors import PdfError, PdfErrorCode
 
@@ -66,11 +66,18 @@ def reserve_storage(locked_user: User, byte_count: int) -> None:
     locked_user.storage_bytes += byte_count
 
 
-def assign_file(locked_user: User, document: Document, pdf: CheckedPdf, key: str) -> None:
+def assign_file(
+    locked_user: User,
+    document: Document,
+    pdf: CheckedPdf,
+    key: str,
+    origin: FileOrigin = FileOrigin.UPLOAD,
+) -> None:
     """Makes the stored `pdf` the file of a live document, and schedules its indexing."""
     reserve_storage(locked_user, pdf.size_bytes - document.file_size_bytes)
     document.file_key = document.original_file_key = key
     document.file_version += 1
     document.file_size_bytes, document.file_sha256 = pdf.size_bytes, pdf.sha256
-    document.page_count, document.is_abstract_only = pdf.page_count, False
+    document.page_count, document.file_origin = pdf.page_count, origin
+    document.is_abstract_only = origin is FileOrigin.ABSTRACT
     schedule_step(document, ProcessingStep.INDEX)

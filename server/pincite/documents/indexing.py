@@ -2,8 +2,12 @@
 
 import asyncio
 
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from pincite.context import Context
 from pincite.documents.files import measure_file, store_file
+from pincite.documents.merging import merge_into_original
+from pincite.documents.metadata import apply_pdf_metadata
 from pincite.documents.steps import (
     enqueue_step,
     finish_processing,
@@ -11,54 +15,45 @@ from pincite.documents.steps import (
     schedule_step,
 )
 from pincite.jobs import Queue
-from pincite.models.document import Document, DocumentSource, ProcessingStatus, ProcessingStep
+from pincite.models.document import Document, ProcessingStatus, ProcessingStep
+from pincite.models.user import User
 from pincite.pdf.types import PaperMetadata
 from pincite.retrieval.index import replace_index
-
-# The record of any other source comes from an index or a bibliography, and is better than a PDF's.
-SOURCES_WITHOUT_METADATA = {DocumentSource.UPLOAD, DocumentSource.SCAN}
-
-
-def apply_pdf_metadata(document: Document, metadata: PaperMetadata) -> None:
-    """Stores what the PDF says about itself, except in fields that the user has edited."""
-    values = {
-        "title": metadata.title,
-        "authors": metadata.authors,
-        "year": metadata.year,
-        "venue": metadata.venue,
-        "volume": metadata.volume,
-        "pages": metadata.pages,
-        "doi": metadata.doi,
-        "external_id": metadata.arxiv_id and f"arxiv:{metadata.arxiv_id}",
-    }
-    for name, value in values.items():
-        is_replaceable = document.source in SOURCES_WITHOUT_METADATA or not getattr(document, name)
-        if value and is_replaceable and name not in document.field_edit_times:
-            setattr(document, name, value)
 
 
 async def index_document(context: Context, claimed: Document) -> None:
     assert claimed.file_key
     async with context.storage.download_file(claimed.file_key) as path:
         extracted = await context.pdf.extract_document(path)
-    needs_ocr = bool(extracted.ocr_pages) and claimed.file_key == claimed.original_file_key
+    is_unrecognized = claimed.has_real_pdf and claimed.file_key == claimed.original_file_key
+    needs_ocr = is_unrecognized and bool(extracted.ocr_pages)
 
     async with context.sessions.begin() as session:
         # The index is written before the user's row is locked, as a long paper takes seconds.
         if not needs_ocr:
             await replace_index(session, claimed, extracted.chunks)
-        _, document = await lock_claimed_document(session, claimed)
+        user, document = await lock_claimed_document(session, claimed)
         document.page_count, document.page_labels = extracted.page_count, extracted.page_labels
         document.thumbnail_jpeg = extracted.thumbnail_jpeg
         if needs_ocr:
             document.ocr_pages = extracted.ocr_pages
             schedule_step(document, ProcessingStep.OCR)
         else:
-            apply_pdf_metadata(document, extracted.metadata)
-            finish_processing(document, ProcessingStatus.READY)
+            document = await _finish_indexing(session, user, document, extracted.metadata)
     await enqueue_step(context, document)
-    if document.file_version > 1:
+    if document.file_version > 1 or document.id != claimed.id:
         await context.jobs.enqueue(Queue.GENERAL, "relocate_highlights")
+
+
+async def _finish_indexing(
+    session: AsyncSession, locked_user: User, document: Document, metadata: PaperMetadata
+) -> Document:
+    """Returns the document, or the original that it turned out to duplicate."""
+    if document.has_real_pdf:
+        apply_pdf_metadata(document, metadata)
+    surviving_document = await merge_into_original(session, locked_user, document)
+    finish_processing(document, ProcessingStatus.READY)
+    return surviving_document
 
 
 async def recognize_document_text(context: Context, claimed: Document) -> None:

@@ -15,12 +15,34 @@ from pincite.documents.repository import get_live_document, get_merge_target
 from pincite.documents.schemas import DocumentEdit
 from pincite.documents.steps import enqueue_step, schedule_step
 from pincite.errors import NotFoundError
-from pincite.models.document import Document, ProcessingStatus, ProcessingStep
+from pincite.models.document import Document, DocumentSource, ProcessingStatus, ProcessingStep
 from pincite.models.user import User
 from pincite.sync.schemas import WriteStatus
 from pincite.sync.service import mark_changed
 
 RESTORE_PERIOD = timedelta(days=30)
+
+
+def build_document(
+    document_id: UUID, user_id: UUID, source: DocumentSource, title: str
+) -> Document:
+    """Sets the defaults that are read before the first flush would set them."""
+    return Document(
+        id=document_id,
+        user_id=user_id,
+        source=source,
+        title=title,
+        is_retracted=False,
+        collection_ids=[],
+        field_edit_times={},
+        file_version=0,
+        file_size_bytes=0,
+        updated_at=get_current_time(),
+    )
+
+
+def add_to_collections(document: Document, collection_ids: list[UUID]) -> None:
+    document.collection_ids = list(dict.fromkeys([*document.collection_ids, *collection_ids]))
 
 
 def set_edited_field(document: Document, name: str, value: object, edited_at: datetime) -> bool:
@@ -30,6 +52,8 @@ def set_edited_field(document: Document, name: str, value: object, edited_at: da
         return False
     if name == "authors" and value != document.authors:
         document.structured_authors = None
+    if name == "doi" and value != document.doi:
+        document.is_retracted, document.lookup_due_at = False, get_current_time()
     setattr(document, name, value)
     document.field_edit_times = document.field_edit_times | {name: edited_at.isoformat()}
     document.updated_at = max(document.updated_at, edited_at)
@@ -74,16 +98,27 @@ async def restore_document(session: AsyncSession, user_id: UUID, document_id: UU
         )
     reserve_storage(user, document.file_size_bytes)
     document.deleted_at, document.updated_at = None, get_current_time()
+    # The lookup merges the document if its paper was added again in the meantime.
+    document.lookup_due_at = document.updated_at
     mark_changed(user, document)
     return document
+
+
+def schedule_retry(document: Document) -> None:
+    """Repeats the step that failed. For an abstract, looks for an open PDF again."""
+    if document.pending_step:
+        return
+    if document.file_key is None or document.is_abstract_only:
+        schedule_step(document, ProcessingStep.FETCH)
+    elif document.processing is ProcessingStatus.FAILED:
+        schedule_step(document, ProcessingStep.INDEX)
 
 
 async def retry_document(context: Context, user_id: UUID, document_id: UUID) -> Document:
     async with context.sessions.begin() as session:
         user = await lock_user(session, user_id)
         document = await get_live_document(session, user_id, document_id)
-        if document.processing is ProcessingStatus.FAILED:
-            schedule_step(document, ProcessingStep.INDEX)
-            mark_changed(user, document)
+        schedule_retry(document)
+        mark_changed(user, document)
     await enqueue_step(context, document)
     return document

@@ -20,7 +20,7 @@ from pincite.context import Context
 from pincite.database import lock_user
 from pincite.errors import ApiError, UnauthorizedError
 from pincite.jobs import Queue
-from pincite.models.document import Document, ProcessingStatus, ProcessingStep
+from pincite.models.document import Document, DocumentSource, ProcessingStatus, ProcessingStep
 from pincite.models.user import User
 from pincite.pdf.errors import PdfError
 from pincite.sync.service import mark_changed
@@ -28,6 +28,9 @@ from pincite.sync.service import mark_changed
 HEARTBEAT_INTERVAL_SECONDS = 3
 HEARTBEAT_TIMEOUT = timedelta(seconds=15)
 MAX_ATTEMPT_COUNT = 3
+# How many imported documents may be in one step at a time, across all users and workers. The
+# limit leaves worker slots and the paper indexes' quota to the documents that users wait for.
+MAX_RUNNING_IMPORT_STEPS = 4
 
 
 @dataclass(frozen=True)
@@ -38,6 +41,7 @@ class StepDefinition:
 
 
 STEP_DEFINITIONS = {
+    ProcessingStep.FETCH: StepDefinition(Queue.GENERAL, ProcessingStatus.QUEUED),
     ProcessingStep.INDEX: StepDefinition(Queue.INDEXING, ProcessingStatus.INDEXING),
     ProcessingStep.OCR: StepDefinition(Queue.OCR, ProcessingStatus.INDEXING),
 }
@@ -45,6 +49,7 @@ STEP_DEFINITIONS = {
 IS_CLAIMABLE = Document.deleted_at.is_(None) & (
     Document.heartbeat_at.is_(None) | (Document.heartbeat_at < func.now() - HEARTBEAT_TIMEOUT)
 )
+IS_IMPORTED = Document.source == DocumentSource.IMPORT
 
 StepHandler = Callable[[Context, Document], Awaitable[None]]
 
@@ -91,18 +96,29 @@ async def wake_workers_for_pending_steps(context: Context) -> None:
 
 
 async def claim_next_document(context: Context, step: ProcessingStep) -> Document | None:
-    """The user with the shortest backlog goes first, so a bulk upload delays nobody else."""
+    """Imports go last, and the user with the shortest backlog first, so bulk work delays nobody."""
+    running_import_count = (
+        select(func.count())
+        .where(Document.pending_step == step, IS_IMPORTED, Document.deleted_at.is_(None))
+        .where(~IS_CLAIMABLE)
+        .correlate(None)
+        .scalar_subquery()
+    )
     backlogs = (
-        select(Document.user_id, func.count().label("size"))
+        select(Document.user_id, IS_IMPORTED.label("is_imported"), func.count().label("size"))
         .filter_by(pending_step=step, deleted_at=None)
-        .group_by(Document.user_id)
+        .group_by(Document.user_id, "is_imported")
         .subquery()
     )
     next_id = (
         select(Document.id)
-        .join(backlogs, backlogs.c.user_id == Document.user_id)
+        .join(
+            backlogs,
+            (backlogs.c.user_id == Document.user_id) & (backlogs.c.is_imported == IS_IMPORTED),
+        )
         .where(Document.pending_step == step, IS_CLAIMABLE)
-        .order_by(backlogs.c.size, Document.added_at)
+        .where(~IS_IMPORTED | (running_import_count < MAX_RUNNING_IMPORT_STEPS))
+        .order_by(IS_IMPORTED, backlogs.c.size, Document.added_at)
         .limit(1)
         .with_for_update(of=Document, key_share=True, skip_locked=True)
         .correlate(None)

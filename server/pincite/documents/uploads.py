@@ -7,7 +7,6 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pincite.clock import get_current_time
 from pincite.collections.service import resolve_collection_ids
 from pincite.context import Context
 from pincite.credits.service import lock_account
@@ -15,7 +14,7 @@ from pincite.database import find_owned
 from pincite.documents.files import CheckedPdf, assign_file, check_pdf, store_file
 from pincite.documents.repository import find_by_hash, get_live_document
 from pincite.documents.schemas import MAX_TITLE_LENGTH, DocumentUpload
-from pincite.documents.service import set_edited_field
+from pincite.documents.service import add_to_collections, build_document, set_edited_field
 from pincite.documents.steps import enqueue_step
 from pincite.errors import ApiError
 from pincite.models.document import Document, DocumentSource
@@ -69,23 +68,14 @@ async def add_upload(
     collection_ids = await resolve_collection_ids(session, user.id, [upload.collection_id])
     document = await find_by_hash(session, user.id, pdf.sha256)
     if document is None:
-        now = get_current_time()
-        document = Document(
-            id=upload.id,
-            user_id=user.id,
-            source=DocumentSource(upload.source),
-            title=PurePath(file_name).stem.strip()[:MAX_TITLE_LENGTH] or "Untitled",
-            collection_ids=[],
-            field_edit_times={},
-            file_version=0,
-            file_size_bytes=0,
-            updated_at=now,
-        )
+        title = PurePath(file_name).stem.strip()[:MAX_TITLE_LENGTH] or "Untitled"
+        document = build_document(upload.id, user.id, DocumentSource(upload.source), title)
+        document.upload_file_name = file_name[:MAX_TITLE_LENGTH]
         if upload.title:
-            set_edited_field(document, "title", upload.title, now)
+            set_edited_field(document, "title", upload.title, document.updated_at)
         assign_file(user, document, pdf, key)
         session.add(document)
-    document.collection_ids = list(dict.fromkeys([*document.collection_ids, *collection_ids]))
+    add_to_collections(document, collection_ids)
     mark_changed(user, document)
     return document
 

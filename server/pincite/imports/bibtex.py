@@ -11,7 +11,8 @@ from bibtexparser.middlewares.names import (
 )
 from bibtexparser.model import Entry, ParsingFailedBlock, String
 
-from pincite.imports.entries import LibraryEntry, fold_file_name, read_locations
+from pincite.documents.matching import fold_file_name
+from pincite.imports.entries import LibraryEntry, read_locations
 from pincite.imports.latex import decode_latex
 from pincite.integrations.paper_indexes.names import CslName, build_name
 from pincite.integrations.paper_indexes.types import PaperRecord

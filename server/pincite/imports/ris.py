@@ -7,7 +7,8 @@ from urllib.parse import unquote
 
 import rispy
 
-from pincite.imports.entries import LibraryEntry, fold_file_name, read_locations
+from pincite.documents.matching import fold_file_name
+from pincite.imports.entries import LibraryEntry, read_locations
 from pincite.integrations.paper_indexes.names import CslName, build_name, parse_inverted_name
 from pincite.integrations.paper_indexes.types import PaperRecord
 from pincite.integrations.plain_text import (

@@ -24,6 +24,7 @@ class FetchErrorCode(StrEnum):
     UNREACHABLE = "link_unreachable"
     NOT_FOUND = "link_not_found"
     ACCESS_DENIED = "link_access_denied"
+    NO_CONTENT = "link_no_content"
     TOO_LARGE = "file_too_large"
 
 

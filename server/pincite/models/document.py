@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, Index, Integer, text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import BigInteger, ForeignKey, Index, Integer, Text, text
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pincite.models.base import SyncedRecord, Timestamp, create_sync_index
@@ -26,8 +26,17 @@ class ProcessingStatus(StrEnum):
 
 
 class ProcessingStep(StrEnum):
+    FETCH = "fetch"
     INDEX = "index"
     OCR = "ocr"
+
+
+class FileOrigin(StrEnum):
+    UPLOAD = "upload"
+    DOWNLOAD = "download"
+    # The server typeset these two.
+    ARTICLE = "article"
+    ABSTRACT = "abstract"
 
 
 class Document(SyncedRecord):
@@ -36,6 +45,8 @@ class Document(SyncedRecord):
         create_sync_index(),
         Index(None, "user_id", "file_sha256"),
         Index(None, "pending_step", postgresql_where=text("pending_step IS NOT NULL")),
+        Index(None, "lookup_due_at", postgresql_where=text("deleted_at IS NULL")),
+        Index(None, "import_id"),
     )
 
     title: Mapped[str]
@@ -56,8 +67,23 @@ class Document(SyncedRecord):
     is_retracted: Mapped[bool] = mapped_column(default=False)
     # ISO 8601 time of the user's latest edit, by attribute name. Indexing skips these attributes.
     field_edit_times: Mapped[dict[str, str]] = mapped_column(JSONB, default=dict)
+    # True once an index, a landing page or an imported entry has described the paper.
+    has_bibliographic_record: Mapped[bool] = mapped_column(default=False)
+    # The title printed in the PDF, which an index record has to match.
+    extracted_title: Mapped[str | None]
+    # When the identifiers are next looked up, for metadata and retractions.
+    lookup_due_at: Mapped[datetime | None]
 
     source: Mapped[DocumentSource]
+    import_id: Mapped[UUID | None] = mapped_column(ForeignKey("library_imports.id"))
+    # The inputs of the fetch step that an imported entry or an earlier fetch provided.
+    abstract: Mapped[str | None] = mapped_column(deferred=True, deferred_raiseload=True)
+    pdf_urls: Mapped[list[str]] = mapped_column(
+        default=list, deferred=True, deferred_raiseload=True
+    )
+    # The folded title and file name by which a PDF that is uploaded later attaches to this entry.
+    match_keys: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    upload_file_name: Mapped[str | None]
     collection_ids: Mapped[list[UUID]] = mapped_column(default=list)
     merged_into_id: Mapped[UUID | None]
     added_at: Mapped[Timestamp]
@@ -69,6 +95,7 @@ class Document(SyncedRecord):
     # The file as it was received, before OCR, and its hash.
     original_file_key: Mapped[str | None] = mapped_column(index=True)
     file_sha256: Mapped[str | None]
+    file_origin: Mapped[FileOrigin | None]
     is_abstract_only: Mapped[bool] = mapped_column(default=False)
     page_count: Mapped[int] = mapped_column(default=0)
     page_labels: Mapped[list[str] | None] = mapped_column(deferred=True, deferred_raiseload=True)
@@ -83,3 +110,8 @@ class Document(SyncedRecord):
     claim_id: Mapped[UUID | None]
     heartbeat_at: Mapped[datetime | None]
     attempt_count: Mapped[int] = mapped_column(default=0)
+
+    @property
+    def has_real_pdf(self) -> bool:
+        """False without a file, and for a file that the server typeset."""
+        return self.file_origin in (FileOrigin.UPLOAD, FileOrigin.DOWNLOAD)

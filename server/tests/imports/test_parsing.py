@@ -1,7 +1,7 @@
 import pytest
 
 from pincite.errors import ApiError
-from pincite.imports.entries import fold_file_name
+from pincite.documents.matching import fold_file_name
 from pincite.imports.parsing import MAX_ENTRY_COUNT, parse_library_file
 
 RIS_RECORD = "TY  - JOUR\nTI  - Sleep\nER  - \n"

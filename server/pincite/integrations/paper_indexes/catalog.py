@@ -110,12 +110,9 @@ def _fuse_rankings(rankings: list[list[PaperRecord]]) -> list[PaperRecord]:
 def _is_same_paper(first: PaperRecord, second: PaperRecord) -> bool:
     if first.identifiers.overlaps(second.identifiers):
         return True
-    if first.identifiers.doi and second.identifiers.doi:
-        return False
-    return bool(first.authors) and _build_match_key(first) == _build_match_key(second)
-
-
-def _build_match_key(record: PaperRecord) -> tuple[str, str]:
-    """Return the folded title and the family name of the first author."""
-    family_name = record.authors[0].rpartition(" ")[2] if record.authors else ""
-    return fold_title(record.title), fold_title(family_name)
+    return (
+        bool(first.authors)
+        and first.fold_first_family_name() == second.fold_first_family_name()
+        and fold_title(first.title) == fold_title(second.title)
+        and not first.identifiers.conflicts_with(second.identifiers)
+    )

@@ -30,6 +30,13 @@ class PaperIdentifiers:
             return cls(arxiv_id=parse_arxiv_id(doi.removeprefix(_ARXIV_DOI_PREFIX)))
         return cls(doi=doi)
 
+    @classmethod
+    def from_external_id(cls, external_id: str | None) -> "PaperIdentifiers":
+        """Read one item of `list_external_ids`, such as "arxiv:2401.01234"."""
+        scheme, _, value = (external_id or "").partition(":")
+        get_value = {scheme: value}.get
+        return cls(get_value("doi"), get_value("arxiv"), get_value("pmid"), get_value("pmcid"))
+
     def __bool__(self) -> bool:
         return bool(self.list_external_ids())
 
@@ -44,6 +51,10 @@ class PaperIdentifiers:
 
     def overlaps(self, other: "PaperIdentifiers") -> bool:
         return not set(self.list_external_ids()).isdisjoint(other.list_external_ids())
+
+    def conflicts_with(self, other: "PaperIdentifiers") -> bool:
+        """Two DOIs are two papers, even under one title, unless another identifier is shared."""
+        return bool(self.doi and other.doi) and not self.overlaps(other)
 
     def list_external_ids(self) -> list[str]:
         values = {"arxiv": self.arxiv_id, "doi": self.doi, "pmid": self.pmid, "pmcid": self.pmcid}

@@ -6,6 +6,7 @@ from typing import Protocol
 
 from pincite.integrations.paper_indexes.identifiers import PaperIdentifiers
 from pincite.integrations.paper_indexes.names import CslName, format_name
+from pincite.integrations.paper_indexes.text import fold_title
 
 
 class PaperIndexError(Exception):
@@ -34,6 +35,9 @@ class PaperRecord:
     @property
     def url(self) -> str | None:
         return self.identifiers.build_url() or self.landing_url
+
+    def fold_first_family_name(self) -> str:
+        return fold_title(self.authors[0].rpartition(" ")[2]) if self.authors else ""
 
     def replace_authors(self, names: Iterable[CslName]) -> "PaperRecord":
         structured_authors = [name for name in names if format_name(name)]

@@ -1,0 +1,102 @@
+"""Merges two documents of one paper. The original keeps its id and gets the better file."""
+
+from datetime import datetime
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pincite.clock import get_current_time
+from pincite.documents.matching import find_original
+from pincite.documents.metadata import apply_bibliographic_record, get_record, write_fields
+from pincite.documents.service import add_to_collections, set_edited_field
+from pincite.documents.steps import schedule_step
+from pincite.models.document import Document, FileOrigin, ProcessingStatus, ProcessingStep
+from pincite.models.highlight import Highlight
+from pincite.models.user import User
+from pincite.retrieval.index import delete_index
+from pincite.sync.service import mark_changed
+
+# Worst first.
+FILE_RANKING = [
+    None,
+    FileOrigin.ABSTRACT,
+    FileOrigin.ARTICLE,
+    FileOrigin.DOWNLOAD,
+    FileOrigin.UPLOAD,
+]
+FILE_ATTRIBUTES = (
+    "file_key",
+    "original_file_key",
+    "file_size_bytes",
+    "file_sha256",
+    "file_origin",
+    "is_abstract_only",
+    "page_count",
+)
+
+
+async def merge_into_original(
+    session: AsyncSession, locked_user: User, document: Document
+) -> Document:
+    """Returns the document that stands for the paper now. Pass it to `enqueue_step`."""
+    original = None if document.deleted_at else await find_original(session, document)
+    if original is None:
+        return document
+
+    if _rank_file(document) > _rank_file(original):
+        _swap_files(original, document)
+    if document.processing is ProcessingStatus.READY:
+        # Citations of the duplicate now open the original, and must be located there again.
+        original.file_version = max(original.file_version, document.file_version) + 1
+        _copy_user_edits(original, document)
+    _copy_metadata(original, document)
+    await _move_highlights(session, locked_user, original, document)
+
+    # The duplicate holds the worse file, which is purged with it.
+    locked_user.storage_bytes -= document.file_size_bytes
+    document.merged_into_id = original.id
+    document.deleted_at = document.updated_at = get_current_time()
+    await delete_index(session, document.id)
+    mark_changed(locked_user, original, document)
+    return original
+
+
+def _rank_file(document: Document) -> int:
+    has_failed = document.processing is ProcessingStatus.FAILED
+    return FILE_RANKING.index(None if has_failed else document.file_origin)
+
+
+def _swap_files(original: Document, duplicate: Document) -> None:
+    for name in FILE_ATTRIBUTES:
+        original_value = getattr(original, name)
+        setattr(original, name, getattr(duplicate, name))
+        setattr(duplicate, name, original_value)
+    original.file_version += 1
+    schedule_step(original, ProcessingStep.INDEX)
+
+
+def _copy_user_edits(original: Document, duplicate: Document) -> None:
+    for name, edited_at in duplicate.field_edit_times.items():
+        if name != "collection_ids":
+            value = getattr(duplicate, name)
+            set_edited_field(original, name, value, datetime.fromisoformat(edited_at))
+
+
+def _copy_metadata(original: Document, duplicate: Document) -> None:
+    if duplicate.has_bibliographic_record:
+        apply_bibliographic_record(original, get_record(duplicate))
+    else:
+        write_fields(original, get_record(duplicate), can_replace=False)
+    original.url = original.url or duplicate.url
+    original.citation_key = original.citation_key or duplicate.citation_key
+    original.lookup_due_at = original.lookup_due_at or duplicate.lookup_due_at
+    add_to_collections(original, duplicate.collection_ids)
+
+
+async def _move_highlights(
+    session: AsyncSession, locked_user: User, original: Document, duplicate: Document
+) -> None:
+    for highlight in await session.scalars(select(Highlight).filter_by(document_id=duplicate.id)):
+        # No file has version 0, so `relocate_highlights` looks for the text again.
+        highlight.document_id, highlight.file_version = original.id, 0
+        mark_changed(locked_user, highlight)
