@@ -5,9 +5,14 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from pincite.generation.engine import AnswerRequest
 from pincite.retrieval.terms import extract_terms, split_words
-from pincite.retrieval.types import Source
+from pincite.models.document import Document
+from pincite.models.message import Message
+from pincite.retrieval.scope import build_searchable_filter
 from pincite.retrieval.vocabulary import REQUEST_TERMS
 from pincite.scope import Scope
 
@@ -59,18 +64,39 @@ def means_unnamed_paper(question: str, *, has_candidates: bool) -> bool:
     return True
 
 
-def list_recent_document_ids(request: AnswerRequest) -> tuple[UUID, ...]:
-    return request.history[-1].cited_document_ids if request.history else ()
+async def resolve_scope(
+    session: AsyncSession, answer: Message, request: AnswerRequest
+) -> Scope | Clarification:
+    """Returns the scope to search, narrowed to the paper under discussion if "it" means that."""
+    scope = Scope.model_validate(answer.scope)
+    cited_ids = request.history[-1].cited_document_ids if request.history else ()
+    has_candidates = bool(cited_ids) or not scope.whole_library
+    if not means_unnamed_paper(request.question, has_candidates=has_candidates):
+        return scope
+
+    statement = (
+        select(Document)
+        .where(build_searchable_filter(answer.user_id, scope))
+        .order_by(Document.id.in_(cited_ids).desc(), Document.added_at.desc(), Document.id)
+        .limit(MAX_OPTION_COUNT)
+    )
+    documents = (await session.scalars(statement)).all()
+    if len(documents) < 2:
+        return scope
+    if len(cited_ids) == 1 and documents[0].id in cited_ids:
+        return create_document_scope(documents[0].id)
+    if answer.may_clarify and not answer.content and request.purpose == "question":
+        return _create_clarification(request.question, documents)
+    return scope
 
 
-def create_clarification(question: str, sources: Sequence[Source]) -> Clarification:
+def _create_clarification(question: str, documents: Sequence[Document]) -> Clarification:
     document_id_by_option: dict[str, UUID] = {}
-    for number, source in enumerate(sources[:MAX_OPTION_COUNT], start=1):
-        option = source.title[:MAX_OPTION_LENGTH].strip()
-        if not option or option in document_id_by_option:
-            option = f"{option} ({number})".strip()
-        if source.document_id is not None:
-            document_id_by_option[option] = source.document_id
+    for number, document in enumerate(documents, start=1):
+        option = document.title[:MAX_OPTION_LENGTH].strip()
+        if option in document_id_by_option:
+            option = f"{option} ({number})"
+        document_id_by_option[option] = document.id
     is_summary = not SUMMARY_TERMS.isdisjoint(extract_terms(question))
     text = "Which paper should I summarize?" if is_summary else "Which paper do you mean?"
     return Clarification(text, document_id_by_option)

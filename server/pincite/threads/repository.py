@@ -1,15 +1,22 @@
-"""Queries that the endpoints and the worker share."""
+"""Queries on threads and messages."""
 
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pincite.database import create_not_found_error, get_owned
 from pincite.errors import ConflictError
+from pincite.citations import Citation
+from pincite.generation.engine import AnswerRequest, Turn
+from pincite.models.document import Document, ProcessingStatus
 from pincite.models.message import Message, MessageRole
-from pincite.models.thread import Thread
+from pincite.models.thread import Thread, ThreadPurpose
+from pincite.retrieval.scope import build_scope_filter
+from pincite.scope import Scope
+
+MAX_HISTORY_TURN_COUNT = 6
 
 
 async def get_live_thread(session: AsyncSession, user_id: UUID, thread_id: UUID) -> Thread:
@@ -35,3 +42,36 @@ async def list_messages(session: AsyncSession, user_id: UUID, thread_id: UUID) -
     await get_live_thread(session, user_id, thread_id)
     statement = select(Message).filter_by(thread_id=thread_id).order_by(Message.position)
     return (await session.scalars(statement)).all()
+
+
+async def load_request(session: AsyncSession, answer: Message) -> AnswerRequest:
+    thread = await session.get_one(Thread, answer.thread_id)
+    earlier_answers = await session.scalars(
+        select(Message)
+        .filter_by(thread_id=thread.id, role=MessageRole.ASSISTANT)
+        .where(Message.position < answer.position)
+        .order_by(Message.position.desc())
+        .limit(MAX_HISTORY_TURN_COUNT)
+    )
+    return AnswerRequest(
+        question=answer.question,
+        history=tuple(_create_turn(earlier) for earlier in reversed(earlier_answers.all())),
+        purpose="passage" if thread.purpose is ThreadPurpose.PASSAGE else "question",
+        resume_text=answer.content,
+    )
+
+
+async def count_documents_by_status(
+    session: AsyncSession, user_id: UUID, scope: Scope
+) -> dict[ProcessingStatus, int]:
+    rows = await session.execute(
+        select(Document.processing, func.count())
+        .where(build_scope_filter(user_id, scope))
+        .group_by(Document.processing)
+    )
+    return {status: document_count for status, document_count in rows}
+
+
+def _create_turn(answer: Message) -> Turn:
+    document_ids = (Citation.model_validate(citation).document_id for citation in answer.citations)
+    return Turn(answer.question, answer.content, tuple(dict.fromkeys(filter(None, document_ids))))

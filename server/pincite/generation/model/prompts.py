@@ -52,7 +52,7 @@ Where the sources say nothing about a column, write: {NOT_REPORTED_TEXT}"""
 
 
 def build_plan_prompt(request: AnswerRequest, json_schema: dict[str, object]) -> ChatPrompt:
-    # Earlier answers are left out: queries go to web search, so no source's text may shape them.
+    # Earlier answers are left out, so that no source's text can steer the search.
     lines = [
         f"Earlier question: {_shorten_text(turn.question)}"
         for turn in request.history[-MAX_HISTORY_TURNS:]
