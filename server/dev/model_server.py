@@ -16,7 +16,8 @@ from fastapi import FastAPI
 from fastapi.responses import StreamingResponse
 
 from pincite.generation.engine import NO_SOURCE_TEXT
-from pincite.generation.model.prompts import NOT_REPORTED_TEXT, PLAN_INSTRUCTIONS, ROW_INSTRUCTIONS
+from pincite.generation.extractive.comparison import NOT_REPORTED
+from pincite.generation.model.prompts import PLAN_INSTRUCTIONS, ROW_INSTRUCTIONS
 from pincite.generation.tokens import estimate_token_count
 from pincite.retrieval.terms import extract_terms
 
@@ -46,12 +47,12 @@ def compose_reply(request: ChatRequest) -> str:
 def compose_cell(prompt: str, column: str) -> str:
     marker, text = rank_sentences(prompt, column)[0]
     if set(extract_terms(column)).isdisjoint(extract_terms(text)):
-        return NOT_REPORTED_TEXT
+        return NOT_REPORTED
     return f"{' '.join(text.split()[:MAX_CELL_WORD_COUNT])} {marker}"
 
 
 def rank_sentences(prompt: str, query: str) -> list[tuple[str, str]]:
-    """Returns the prompt's markers and sentences, those that share most terms with `query` first."""
+    """Returns the markers and sentences of `prompt`, by the terms they share with `query`."""
     query_terms = set(extract_terms(query))
     sentences: list[tuple[str, str]] = NUMBERED_SENTENCE.findall(prompt)
     return sorted(sentences, key=lambda item: -len(query_terms & set(extract_terms(item[1]))))

@@ -75,9 +75,6 @@ class ChatModel:
         self._accepts_reasoning_options = True
         self._omits_opening_tag = False
 
-    async def close(self) -> None:
-        await self._client.close()
-
     async def stream_completion(self, prompt: ChatPrompt) -> AsyncGenerator[str | ChatEnd]:
         """Yields text without reasoning, then a ChatEnd. Closing the generator ends the call."""
         reasoning_filter = ReasoningFilter(expects_unopened_block=self._omits_opening_tag)

@@ -1,6 +1,5 @@
 """Decides which paper a question such as "Summarize it" means, or asks the user."""
 
-import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
@@ -19,25 +18,10 @@ from pincite.scope import Scope
 MAX_OPTION_COUNT = 4
 MAX_OPTION_LENGTH = 200
 
-SUMMARY_TERMS = frozenset(
-    extract_terms("summarize summarise summary overview recap gist tldr tl dr")
+ONE_PAPER = compile_words(rf"its?|this|that|(?:the|a) {PAPER}")
+SEVERAL_PAPERS = compile_words(
+    rf"{PAPERS}|all|both|each|every(?:thing)?|library|collection|them|these|those"
 )
-# Words that apply to every paper, so a question made only of them names none.
-GENERIC_TERMS = SUMMARY_TERMS.union(
-    REQUEST_TERMS,
-    extract_terms(
-        "aim argue brief briefly conclude conclusion contribution document find findings found goal "
-        "idea key limitation main mean method methodology one pdf point quick result short study "
-        "takeaway use"
-    ),
-)
-ONE_PAPER = re.compile(
-    r"\b(?:it|its|this|that|(?:the|a) (?:paper|study|article|document|pdf))\b", re.IGNORECASE
-)
-SEVERAL_PAPERS_TEXT = (
-    "all articles both documents each everything library papers studies them these those which"
-)
-SEVERAL_PAPERS_WORDS = frozenset(SEVERAL_PAPERS_TEXT.split())
 
 
 @dataclass(frozen=True, slots=True)
@@ -56,12 +40,12 @@ def means_unnamed_paper(question: str, *, has_candidates: bool) -> bool:
     `has_candidates` means that chosen papers or the last answer's papers are at hand. "What were
     the results?" is then about all of those, and only "it" or "the paper" singles one out.
     """
-    terms = set(extract_terms(question))
-    if not terms <= GENERIC_TERMS or SEVERAL_PAPERS_WORDS.intersection(split_words(question)):
+    intent = classify_question(question)
+    if intent.kind not in (IntentKind.SUMMARY, IntentKind.ASPECT, IntentKind.FACT):
         return False
-    if has_candidates:
-        return bool(terms - REQUEST_TERMS) and ONE_PAPER.search(question) is not None
-    return True
+    if extract_topic_terms(remove_filler(intent.topic)) or SEVERAL_PAPERS.search(question):
+        return False
+    return not has_candidates or (bool(intent.aspects) and ONE_PAPER.search(question) is not None)
 
 
 async def resolve_scope(
@@ -97,6 +81,6 @@ def _create_clarification(question: str, documents: Sequence[Document]) -> Clari
         if option in document_id_by_option:
             option = f"{option} ({number})"
         document_id_by_option[option] = document.id
-    is_summary = not SUMMARY_TERMS.isdisjoint(extract_terms(question))
+    is_summary = classify_question(question).kind == IntentKind.SUMMARY
     text = "Which paper should I summarize?" if is_summary else "Which paper do you mean?"
     return Clarification(text, document_id_by_option)

@@ -130,7 +130,7 @@ def _apply_reply(thread: Thread, card: Message, answer: Message, reply: str) -> 
         answer.question = card.question
         answer.scope = create_document_scope(document_ids[reply]).model_dump(mode="json")
     else:
-        answer.question = f"{card.question}\n{reply}"
+        answer.question = f"{card.question.rstrip('?.!')} about {reply}"
     if thread.title == create_title(card.question):
         thread.title = create_title(reply)
 

@@ -14,6 +14,7 @@ from pincite.scope import Scope
 MAX_TITLE_LENGTH = 200
 MAX_QUESTION_LENGTH = 4000
 
+EngineKind = Literal["extractive", "model"]
 Title = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_TITLE_LENGTH)
 ]
@@ -66,7 +67,7 @@ class AnswerStage(StrEnum):
 class SearchSummary(Schema):
     """What was searched for an answer."""
 
-    engine: Literal["extractive", "model"]
+    engine: EngineKind
     document_count: int = Field(description="Ready papers in scope.")
     pending_document_count: int = Field(description="Papers in scope that are not ready yet.")
     failed_document_count: int = Field(description="Papers in scope that could not be indexed.")

@@ -1,15 +1,23 @@
-"""The outside services that answers use."""
+"""The engine that writes answers."""
 
 from dataclasses import dataclass
 
-from pincite.integrations.chat_model import ChatModel, create_chat_model
+from pincite.generation.engine import AnswerEngine
+from pincite.generation.extractive.engine import ExtractiveEngine
+from pincite.generation.model.engine import ChatModelEngine
+from pincite.integrations.chat_model import create_chat_model
 from pincite.settings import Settings
+from pincite.threads.schemas import EngineKind
 
 
 @dataclass(frozen=True, slots=True)
 class AnswerServices:
-    chat_model: ChatModel | None
+    engine: AnswerEngine
+    engine_kind: EngineKind
 
 
 def create_answer_services(settings: Settings) -> AnswerServices:
-    return AnswerServices(create_chat_model(settings))
+    chat_model = create_chat_model(settings)
+    if chat_model is None:
+        return AnswerServices(ExtractiveEngine(), "extractive")
+    return AnswerServices(ChatModelEngine(chat_model), "model")

@@ -1,6 +1,7 @@
 """A model server on loopback whose replies a test scripts."""
 
 import asyncio
+import re
 from collections import deque
 
 from fastapi import FastAPI
@@ -16,6 +17,24 @@ STALL = object()
 def encode_text(*pieces, prompt_tokens=100, completion_tokens=10, finish_reason="stop"):
     deltas = [encode_delta(content=piece) for piece in pieces]
     return [*deltas, encode_ending(prompt_tokens, completion_tokens, finish_reason)]
+
+
+def cite(prompt, phrase):
+    """Returns the marker of the numbered sentence of `prompt` that contains `phrase`."""
+    return re.search(rf"^(\[S\d+\]) .*{re.escape(phrase)}", prompt, re.MULTILINE)[1]
+
+
+def fill_markers(prompt, text):
+    """Replaces each `{phrase}` in `text` with the marker of the sentence that contains it."""
+    return re.sub(r"\{([^{}\"]+)\}", lambda match: cite(prompt, match[1]), text)
+
+
+def script_reply(text, **ending):
+    return lambda prompt: encode_text(fill_markers(prompt, text), **ending)
+
+
+def script_stall(text):
+    return lambda prompt: [encode_delta(content=fill_markers(prompt, text)), STALL]
 
 
 def create_error_reply(status_code, message):

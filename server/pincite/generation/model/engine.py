@@ -1,15 +1,19 @@
 """The engine that has a language model write from numbered sentences."""
 
-from collections.abc import AsyncGenerator
+from collections.abc import AsyncGenerator, Sequence
 from contextlib import aclosing
 
 from pincite.generation.engine import NO_SOURCE_TEXT, AnswerPart, AnswerRequest, Progress, Text
 from pincite.generation.model.calls import MeteredModel
 from pincite.generation.model.planning import SearchPlan, plan_search
 from pincite.generation.model.prose import write_prose
-from pincite.generation.model.table import select_comparison, write_table
+from pincite.generation.model.table import write_table
 from pincite.integrations.chat_model import ChatModel, ChatModelError
+from pincite.generation.extractive.comparison import select_papers
+from pincite.generation.extractive.task import Task, resolve_task
+from pincite.retrieval.intents import IntentKind
 from pincite.retrieval.retriever import Retriever
+from pincite.retrieval.types import Source
 
 # With the instructions, the history, the plan and the longest answer, the first budget keeps a
 # question within 5,000 tokens. The others are tried in turn after a context overflow.
@@ -30,20 +34,32 @@ class ChatModelEngine:
             # The first run was charged for the plan.
             model = MeteredModel(self._chat_model)
 
-        if comparison := await select_comparison(request, retriever, plan):
-            answer = write_table(model, request, retriever, plan, comparison)
+        task = await resolve_task(request, retriever)
+        is_comparison = task.intent.kind == IntentKind.COMPARISON and request.purpose == "question"
+        selection = await select_papers(task, retriever) if is_comparison else None
+        if selection and len(selection.sources) > 1:
+            answer = write_table(model, request, retriever, plan, selection)
         else:
-            answer = _write_within_context(model, request, retriever, plan)
+            answer = _write_within_context(model, request, retriever, plan, _limit_sources(task))
         async with aclosing(answer) as parts:
             async for part in parts:
                 yield part
 
 
+def _limit_sources(task: Task) -> tuple[Source, ...]:
+    """Returns the papers to read. A pronoun limits them only for a summary or one of its parts."""
+    return () if task.are_sources_inferred and not task.intent.aspects else task.sources
+
+
 async def _write_within_context(
-    model: MeteredModel, request: AnswerRequest, retriever: Retriever, plan: SearchPlan
+    model: MeteredModel,
+    request: AnswerRequest,
+    retriever: Retriever,
+    plan: SearchPlan,
+    sources: Sequence[Source],
 ) -> AsyncGenerator[AnswerPart]:
     for token_budget in EVIDENCE_TOKEN_BUDGETS:
-        passages = await retriever.build_context(plan.queries, token_budget)
+        passages = await retriever.build_context(plan.queries, token_budget, sources)
         if not passages:
             yield model.get_usage()
             if not request.resume_text:

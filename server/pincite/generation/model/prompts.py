@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from itertools import groupby
 
 from pincite.generation.engine import NO_SOURCE_TEXT, AnswerRequest
+from pincite.generation.extractive.comparison import NOT_REPORTED
 from pincite.generation.model.markers import format_marker, remove_markers
 from pincite.integrations.chat_model import ChatPrompt
 from pincite.retrieval.types import Passage
@@ -14,7 +15,6 @@ MAX_ROW_TOKENS = 160
 MAX_HISTORY_TURNS = 2
 MAX_HISTORY_TEXT_LENGTH = 300
 MAX_RESUME_TEXT_LENGTH = 3000
-NOT_REPORTED_TEXT = "Not reported"
 
 PLAN_INSTRUCTIONS = """\
 Turn the question into search queries for scientific papers. Reply with JSON only.
@@ -48,7 +48,7 @@ ROW_INSTRUCTIONS = f"""\
 You fill in one paper's row of a comparison table. Reply with JSON only: "cells" holds one text \
 of at most 15 words for each column, in order.
 {EVIDENCE_RULES}
-Where the sources say nothing about a column, write: {NOT_REPORTED_TEXT}"""
+Where the sources say nothing about a column, write: {NOT_REPORTED}"""
 
 
 def build_plan_prompt(request: AnswerRequest, json_schema: dict[str, object]) -> ChatPrompt:

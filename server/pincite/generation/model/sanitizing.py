@@ -4,7 +4,7 @@ import re
 
 REMOVED_LINK_TEXT = "(link removed)"
 
-# Applied in order. The last two insert a space, which disables Markdown syntax and leaves TeX valid.
+# Applied in order. The last two insert a space, which disables the syntax and leaves TeX valid.
 REPLACEMENTS = (
     (re.compile(r"[\x00-\x08\x0b-\x1f\ud800-\udfff]"), ""),
     (re.compile(r"(?:```|~~~)\w*"), ""),

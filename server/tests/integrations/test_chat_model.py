@@ -1,0 +1,82 @@
+import pytest
+
+from dev.model_server import encode_delta, encode_ending, encode_event
+from pincite.integrations.chat_model import ChatModel, ChatModelError, ChatPrompt
+from tests.support.model_server import ScriptedModel, create_error_reply, encode_text
+from tests.support.servers import serve_app
+
+
+@pytest.fixture(scope="module")
+async def server():
+    server = ScriptedModel()
+    async with serve_app(server.app) as server.url:
+        yield server
+
+
+@pytest.fixture
+def complete(server):
+    """Returns a function that has one client read a scripted reply as (text, ChatEnd)."""
+    server.reset()
+    chat_model = ChatModel(url=f"{server.url}/v1", name="test")
+
+    async def complete(*replies):
+        server.replies.extend(replies)
+        prompt = ChatPrompt("Rules", "Question", max_tokens=10)
+        *texts, end = [item async for item in chat_model.stream_completion(prompt)]
+        return "".join(texts), end
+
+    return complete
+
+
+@pytest.mark.parametrize("field_name", ["reasoning", "reasoning_content"])
+async def test_ignores_reasoning_field_and_pings(complete, field_name):
+    reasoning = encode_delta(content=None, **{field_name: "Let me see"})
+
+    text, _ = await complete([reasoning, b": ping\n\n", *encode_text("Yes")])
+
+    assert text == "Yes"
+
+
+async def test_reports_usage(complete):
+    _, end = await complete(encode_text("Yes", prompt_tokens=15, completion_tokens=156))
+
+    assert (end.usage.total_tokens, end.is_truncated) == (171, False)
+
+
+async def test_tolerates_missing_usage(complete):
+    text, end = await complete([encode_delta("stop", content="Yes")])
+
+    assert (text, end.usage) == ("Yes", None)
+
+
+async def test_learns_that_server_omits_opening_think_tag(complete):
+    await complete(encode_text("Let me see", "</think>", "Yes"))
+
+    text, _ = await complete(encode_text("Let me see", "</think>", "No"))
+
+    assert text == "No"
+
+
+async def test_drops_reasoning_options_that_server_rejects(complete, server):
+    await complete(create_error_reply(400, "invalid reasoning_effort"), encode_text("Yes"))
+
+    assert ["reasoning_effort" in request for request in server.requests] == [True, False]
+
+
+@pytest.mark.parametrize(
+    ("reply", "expected_code"),
+    [
+        (create_error_reply(400, "exceeds the available context size"), "context_overflow"),
+        (create_error_reply(400, "This model's maximum context length is 8"), "context_overflow"),
+        (create_error_reply(401, "invalid key"), "model_unavailable"),
+        ([encode_event({"error": {"message": "out of memory"}})], "model_unavailable"),
+        ([encode_delta(content="The stream is cut")], "model_unavailable"),
+        ([encode_ending(1, 1, "abort")], "model_unavailable"),
+        ([b"data: <html>\n\n"], "model_unavailable"),
+    ],
+)
+async def test_raises_error_with_code(complete, reply, expected_code):
+    with pytest.raises(ChatModelError) as raised:
+        await complete(reply)
+
+    assert raised.value.code == expected_code
