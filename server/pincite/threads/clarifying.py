@@ -8,11 +8,18 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pincite.generation.engine import AnswerRequest
-from pincite.retrieval.terms import extract_terms, split_words
 from pincite.models.document import Document
 from pincite.models.message import Message
+from pincite.retrieval.intents import (
+    PAPER,
+    PAPERS,
+    IntentKind,
+    classify_question,
+    compile_words,
+    remove_filler,
+)
+from pincite.retrieval.query import extract_topic_terms
 from pincite.retrieval.scope import build_searchable_filter
-from pincite.retrieval.vocabulary import REQUEST_TERMS
 from pincite.scope import Scope
 
 MAX_OPTION_COUNT = 4

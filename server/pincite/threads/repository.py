@@ -6,9 +6,9 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pincite.citations import Citation
 from pincite.database import create_not_found_error, get_owned
 from pincite.errors import ConflictError
-from pincite.citations import Citation
 from pincite.generation.engine import AnswerRequest, Turn
 from pincite.models.document import Document, ProcessingStatus
 from pincite.models.message import Message, MessageRole
@@ -69,7 +69,7 @@ async def count_documents_by_status(
         .where(build_scope_filter(user_id, scope))
         .group_by(Document.processing)
     )
-    return {status: document_count for status, document_count in rows}
+    return dict(rows.tuples().all())
 
 
 def _create_turn(answer: Message) -> Turn:

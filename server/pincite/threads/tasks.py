@@ -66,7 +66,9 @@ async def _record_outcome(
     if isinstance(error, AnswerTruncatedError):
         await runs.settle_run(run, MessageStatus.STOPPED, AnswerErrorCode.ANSWER_TRUNCATED)
     elif isinstance(error, ChatModelError):
-        logger.warning("chat_model_failed", message_id=message.id, code=error.code, reason=str(error))
+        logger.warning(
+            "chat_model_failed", message_id=message.id, code=error.code, reason=str(error)
+        )
         await runs.settle_run(run, MessageStatus.ERROR, AnswerErrorCode(error.code))
     elif error is not None:
         logger.error("answer_failed", message_id=message.id, exc_info=error)

@@ -1,3 +1,5 @@
+from itertools import pairwise
+
 import pytest
 from hypothesis import given, seed
 from hypothesis import strategies as st
@@ -16,7 +18,7 @@ def test_removes_block_wherever_chunks_are_cut(cut_indexes):
     text = "<think>Is a < b?</think>Yes, a <t b <"
     bounds = [0, *sorted(cut_indexes), len(text)]
 
-    chunks = [text[start:end] for start, end in zip(bounds, bounds[1:], strict=False)]
+    chunks = [text[start:end] for start, end in pairwise(bounds)]
 
     assert filter_chunks(chunks) == "Yes, a <t b <"
 

@@ -45,7 +45,9 @@ class FakeWeb:
     async def fetch_url(self, url, timeout_seconds):
         if url != ARTICLE_URL:
             raise FetchError(FetchErrorCode.UNREACHABLE, "unreachable")
-        filler = "".join(f"<p>Chamber {index} was sealed and then cooled.</p>" for index in range(15))
+        filler = "".join(
+            f"<p>Chamber {index} was sealed and then cooled.</p>" for index in range(15)
+        )
         html = f"<html><title>Lichens</title><body><article><p>{ARTICLE_SENTENCE}</p>{filler}"
         return FetchedResource(url, f"{html}</article></body></html>".encode(), "text/html")
 
@@ -57,7 +59,9 @@ def create_sources(papers, urls):
 
 @pytest.fixture
 def services(services):
-    return replace(services, sources=create_sources([PAPER], [ARTICLE_URL, "https://example.net/a"]))
+    return replace(
+        services, sources=create_sources([PAPER], [ARTICLE_URL, "https://example.net/a"])
+    )
 
 
 async def ask_web(client, question):

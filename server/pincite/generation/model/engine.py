@@ -4,13 +4,13 @@ from collections.abc import AsyncGenerator, Sequence
 from contextlib import aclosing
 
 from pincite.generation.engine import NO_SOURCE_TEXT, AnswerPart, AnswerRequest, Progress, Text
+from pincite.generation.extractive.comparison import select_papers
+from pincite.generation.extractive.task import Task, resolve_task
 from pincite.generation.model.calls import MeteredModel
 from pincite.generation.model.planning import SearchPlan, plan_search
 from pincite.generation.model.prose import write_prose
 from pincite.generation.model.table import write_table
 from pincite.integrations.chat_model import ChatModel, ChatModelError
-from pincite.generation.extractive.comparison import select_papers
-from pincite.generation.extractive.task import Task, resolve_task
 from pincite.retrieval.intents import IntentKind
 from pincite.retrieval.retriever import Retriever
 from pincite.retrieval.types import Source

@@ -95,7 +95,9 @@ def test_keeps_maths():
 def test_quotes_and_attributes_copied_wording():
     actual = check_text("Those who napped recalled 21% more word pairs the next morning [S1].")
 
-    expected = "Those “who napped recalled 21% more word pairs the next morning” (Okafor 2024) [^1]."
+    expected = (
+        "Those “who napped recalled 21% more word pairs the next morning” (Okafor 2024) [^1]."
+    )
     assert actual == expected
 
 
