@@ -35,7 +35,9 @@ export class Overlays {
 
     constructor(private readonly viewer: PDFViewer) {
         viewer.eventBus.on('pagerendered', ({ pageNumber }: { pageNumber: number }) => {
-            this.drawHighlights(pageNumber);
+            if (!this.getCanvasWrapper(pageNumber)?.querySelector('.highlight-box')) {
+                this.drawHighlights(pageNumber);
+            }
             this.drawFlash(pageNumber);
         });
     }
