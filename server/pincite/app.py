@@ -23,6 +23,7 @@ from pincite.threads.endpoints import router as thread_router
 from pincite.web.body_limit import BodyLimitMiddleware
 from pincite.web.error_handlers import register_error_handlers
 from pincite.web.health import router as health_router
+from pincite.web.request_log import RequestLogMiddleware
 
 ROUTERS = [
     health_router,
@@ -59,13 +60,13 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
         # The default documentation pages load their scripts from a CDN.
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
     )
     for router in ROUTERS:
         app.include_router(router, responses={"default": ERROR_RESPONSE})
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

@@ -2,12 +2,12 @@
 
 import asyncio
 import signal
-from collections.abc import Awaitable, Callable
 from typing import Any
 
 import structlog
 from arq import Worker, cron, func
 from arq.cron import CronJob
+from arq.typing import WorkerCoroutine
 from redis import RedisError
 
 from pincite.accounts.tasks import JOBS as ACCOUNT_JOBS
@@ -55,9 +55,10 @@ def get_concurrency(settings: Settings, queue: Queue) -> int:
     }[queue]
 
 
-def bind_context(context: Context, job: Job) -> Callable[..., Awaitable[None]]:
-    async def run_job(_: dict[Any, Any], *arguments: object) -> None:
-        await job.function(context, *arguments)
+def bind_context(context: Context, job: Job) -> WorkerCoroutine:
+    async def run_job(ctx: dict[Any, Any], *args: Any, **kwargs: Any) -> None:
+        with structlog.contextvars.bound_contextvars(job=job.function.__name__):
+            await job.function(context, *args, **kwargs)
 
     return run_job
 

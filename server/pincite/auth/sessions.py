@@ -19,12 +19,16 @@ SESSION_LIFETIME = timedelta(days=365)
 TOKEN_ALGORITHM = "HS256"
 
 
+def load_signing_key(context: Context) -> jwt.Key:
+    return jwt.Key.load(context.settings.session_secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
 async def create_session(context: Context, session: AsyncSession, user: User) -> SessionResponse:
     auth_session = AuthSession(user_id=user.id, expires_at=get_current_time() + SESSION_LIFETIME)
     session.add(auth_session)
     await session.flush()
     claims = {"sub": str(user.id), "sid": str(auth_session.id), "exp": auth_session.expires_at}
-    token = jwt.encode(claims, context.settings.session_secret.get_secret_value(), TOKEN_ALGORITHM)
+    token = jwt.encode(claims, load_signing_key(context), TOKEN_ALGORITHM)
     return SessionResponse(token=token, user=UserResponse.model_validate(user))
 
 
@@ -32,7 +36,7 @@ async def authenticate_token(context: Context, token: str) -> AuthSession:
     try:
         claims = jwt.decode(
             token,
-            context.settings.session_secret.get_secret_value(),
+            load_signing_key(context),
             [TOKEN_ALGORITHM],
             options={"require": ["exp", "sid"]},
         )
