@@ -85,8 +85,14 @@ const pushBatch = async <T>(
 };
 
 /** Settles only the edit `editId`: the user may have made another while it was in flight. */
-const applyResult = <T>(entry: Entry<T>, editId: string, result?: PushResult<T>): Entry<T> => {
-    const updatedEntry = { ...entry, serverRecord: result?.record ?? entry.serverRecord };
+const applyResult = <T extends SyncedRecord>(
+    entry: Entry<T>,
+    editId: string,
+    result?: PushResult<T>,
+): Entry<T> => {
+    // For a merged record the server may answer with the merge target, which the next pull brings.
+    const serverRecord = result?.record?.id === entry.id ? result.record : entry.serverRecord;
+    const updatedEntry = { ...entry, serverRecord };
     if (result && result.status !== 'rejected') {
         return filterEdits(updatedEntry, (edit) => edit.editId !== editId);
     }

@@ -37,7 +37,6 @@ const uploadDocument = (account: Account, { fields, fileName, content }: Multipa
 /** The latest edit wins per field. */
 const applyDocumentEdit = (account: Account, edit: Schemas['DocumentEdit']) => {
     const { id, updatedAt, ...fields } = edit;
-    if (account.documents.get(id).deletedAt) return 'superseded';
     const editTimes = account.getTable<{ id: string; updatedAt: string }>('documentEditTimes');
     const winningFields = Object.entries(fields).filter(
         ([field]) => !isSuperseded(edit, editTimes.find(`${id}/${field}`)),
