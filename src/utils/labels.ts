@@ -1,5 +1,5 @@
 const MAX_LISTED_AUTHORS = 3;
-const NAME_SUFFIX = /,?\s+(jr|sr|ii|iii|iv)\.?$/i;
+const NAME_SUFFIX = /,?\s+(Jr|Sr|II|III|IV)\.?$/;
 
 interface Work {
     title: string;
