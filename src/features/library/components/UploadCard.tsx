@@ -23,11 +23,12 @@ import CardProgress from './CardProgress';
 import CardStatusRow from './CardStatusRow';
 import CardSummary from './CardSummary';
 
-/** Failures that the file itself causes, so that sending it again cannot help. */
-const FILE_ERROR_CODES = [
+/** Failures that the file or link itself causes, so that sending it again cannot help. */
+const INVALID_INPUT_CODES = [
     'damaged_pdf',
     'file_missing',
     'file_too_large',
+    'invalid_link',
     'not_a_pdf',
     'password_protected',
     'too_many_pages',
@@ -41,13 +42,13 @@ const UploadCard: React.FC<{ job: UploadJob }> = ({ job }) => {
     const title = job.title ?? job.name;
     const source = job.kind === 'attachment' ? 'upload' : job.source;
     const hasFailed = job.state === 'failed';
-    const isFileInvalid = FILE_ERROR_CODES.includes(job.errorCode ?? '');
+    const isInputInvalid = INVALID_INPUT_CODES.includes(job.errorCode ?? '');
     const errorMessage = hasFailed ? translateError(job.errorCode) : undefined;
     useAnnouncement(errorMessage);
 
     const handleRemove = async () => {
         const isConfirmed =
-            isFileInvalid ||
+            isInputInvalid ||
             (await showConfirm({
                 title: t('deletion.uploadTitle'),
                 message: t('deletion.uploadMessage', { title }),
@@ -66,7 +67,7 @@ const UploadCard: React.FC<{ job: UploadJob }> = ({ job }) => {
         return (
             <>
                 <Badge label={t('status.uploadFailed')} tone="error" />
-                {!isFileInvalid && (
+                {!isInputInvalid && (
                     <CardAction
                         label={t('common:retry')}
                         title={title}
