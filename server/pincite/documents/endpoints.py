@@ -11,6 +11,8 @@ from pincite.models.document import Document
 from pincite.sync.schemas import BatchResult, ChangePage, Cursor, EditBatch
 from pincite.sync.service import list_changes, save_edits
 
+RETRY_LIMIT = "600/hour"
+
 router = APIRouter(prefix="/documents", tags=["documents"])
 
 
@@ -57,5 +59,6 @@ async def restore_document(
 async def retry_document(
     document_id: UUID, user_id: CurrentUserId, context: AppContext
 ) -> DocumentResponse:
+    await context.rate_limiter.enforce_limit(RETRY_LIMIT, "retry", user_id)
     document = await service.retry_document(context, user_id, document_id)
     return DocumentResponse.model_validate(document)

@@ -7,9 +7,9 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pincite.documents.metadata import get_identifiers, has_title, list_titles
+from pincite.documents.metadata import get_identifiers, get_printed_title
 from pincite.integrations.paper_indexes.identifiers import PaperIdentifiers
-from pincite.integrations.paper_indexes.text import MIN_MAIN_TITLE_LENGTH, fold_title
+from pincite.integrations.paper_indexes.text import MIN_MAIN_TITLE_LENGTH, fold_title, is_same_title
 from pincite.models.document import Document, FileOrigin
 
 
@@ -49,7 +49,7 @@ async def list_live_documents(
 async def find_original(session: AsyncSession, document: Document) -> Document | None:
     """Returns another document of the same paper: by bytes, identifier, title or file name."""
     identifiers = get_identifiers(document)
-    title_keys = build_title_keys(*list_titles(document))
+    title_keys = build_title_keys(document.title, get_printed_title(document))
     file_name_keys = build_file_name_keys(fold_file_name(document.upload_file_name or ""))
     candidates = await list_live_documents(
         session,
@@ -64,7 +64,8 @@ async def find_original(session: AsyncSession, document: Document) -> Document |
     for candidate in candidates:
         if _is_same_file(document, candidate) or _is_same_identified_paper(document, candidate):
             return candidate
-    if not document.has_real_pdf:
+    # Two entries can share a title, so only a bare PDF attaches by title or file name.
+    if document.has_bibliographic_record:
         return None
     entries = [candidate for candidate in candidates if _can_attach(document, candidate)]
     return _find_single_entry(entries, title_keys) or _find_single_entry(entries, file_name_keys)
@@ -80,7 +81,7 @@ def _is_same_identified_paper(document: Document, candidate: Document) -> bool:
     if not (document.has_real_pdf and candidate.has_real_pdf):
         return True
     # One of two PDFs is about to be dropped, and a supplement or a comment prints the same DOI.
-    return any(has_title(candidate, title) for title in list_titles(document))
+    return is_same_title(get_printed_title(document), get_printed_title(candidate))
 
 
 def _can_attach(document: Document, entry: Document) -> bool:

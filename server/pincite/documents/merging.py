@@ -32,6 +32,7 @@ FILE_ATTRIBUTES = (
     "file_origin",
     "is_abstract_only",
     "page_count",
+    "extracted_title",
 )
 
 
@@ -45,11 +46,11 @@ async def merge_into_original(
 
     if _rank_file(document) > _rank_file(original):
         _swap_files(original, document)
-    if document.processing is ProcessingStatus.READY:
+    if document.processing is ProcessingStatus.READY or document.file_version > 1:
         # Citations of the duplicate now open the original, and must be located there again.
         original.file_version = max(original.file_version, document.file_version) + 1
-        _copy_user_edits(original, document)
     _copy_metadata(original, document)
+    _copy_user_edits(original, document)
     await _move_highlights(session, locked_user, original, document)
 
     # The duplicate holds the worse file, which is purged with it.

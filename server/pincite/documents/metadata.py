@@ -35,13 +35,13 @@ def get_record(document: Document) -> PaperRecord:
     )
 
 
-def list_titles(document: Document) -> list[str]:
-    """Returns the title and the one printed in the PDF, which differ if the user renamed it."""
-    return list(filter(None, (document.title, document.extracted_title)))
+def get_printed_title(document: Document) -> str:
+    """Returns the title on the document's first page, which a user's renaming does not change."""
+    return document.extracted_title or document.title
 
 
 def has_title(document: Document, title: str) -> bool:
-    return any(is_same_title(own_title, title) for own_title in list_titles(document))
+    return is_same_title(document.title, title) or is_same_title(get_printed_title(document), title)
 
 
 def apply_pdf_metadata(document: Document, metadata: PaperMetadata) -> None:

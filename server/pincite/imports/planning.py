@@ -44,8 +44,7 @@ class _DocumentsByPaper:
     """Finds a document by identifier, or by title, year and first author."""
 
     def __init__(self, documents: Iterable[Document] = ()) -> None:
-        self._items_by_key: defaultdict[object, list[tuple[PaperIdentifiers, Document]]]
-        self._items_by_key = defaultdict(list)
+        self._items_by_key = defaultdict[object, list[tuple[PaperIdentifiers, Document]]](list)
         for document in documents:
             self.add_document(get_record(document), document)
 

@@ -9,7 +9,7 @@ from pincite.clock import get_current_time
 from pincite.context import Context
 from pincite.documents.files import CheckedPdf, assign_file, check_pdf
 from pincite.documents.matching import build_title_keys
-from pincite.documents.metadata import apply_bibliographic_record, get_identifiers, get_record
+from pincite.documents.metadata import apply_bibliographic_record, get_identifiers, get_printed_title, get_record
 from pincite.documents.steps import (
     ClaimLostError,
     enqueue_step,
@@ -52,7 +52,7 @@ async def _start_fetch(context: Context, claimed: Document) -> PaperRecord | Non
         if not document.has_bibliographic_record:
             return None
         await session.refresh(document, ["abstract", "pdf_urls"])
-        return replace(get_record(document), abstract=document.abstract, pdf_urls=document.pdf_urls)
+        return replace(get_record(document), title=get_printed_title(document), abstract=document.abstract, pdf_urls=document.pdf_urls)
 
 
 async def _save_record(context: Context, claimed: Document, record: PaperRecord | None) -> None:
@@ -60,7 +60,7 @@ async def _save_record(context: Context, claimed: Document, record: PaperRecord 
         _, document = await lock_claimed_document(session, claimed)
         if record:
             apply_bibliographic_record(document, record)
-            document.abstract = record.abstract
+            document.abstract, document.extracted_title = record.abstract, record.title
             document.match_keys = sorted({*document.match_keys, *build_title_keys(record.title)})
         if get_identifiers(document):
             # Covers an index that was down just now, and starts the checks for a retraction.

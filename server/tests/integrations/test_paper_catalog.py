@@ -2,7 +2,8 @@ import asyncio
 
 from pincite.integrations.paper_indexes.catalog import PaperCatalog
 from pincite.integrations.paper_indexes.identifiers import PaperIdentifiers
-from pincite.integrations.paper_indexes.types import PaperIndexError, PaperRecord
+from pincite.integrations.paper_indexes.types import PaperRecord
+from tests.support.sources import FailingIndex
 
 DOI = PaperIdentifiers(doi="10.5555/sleep")
 ARXIV_ID = PaperIdentifiers(arxiv_id="2401.01234")
@@ -20,13 +21,6 @@ class FixedIndex:
 
     async def get_paper(self, identifiers):
         return self.records[0]
-
-
-class FailingIndex:
-    name = "Failing"
-
-    async def search_papers(self, query, limit):
-        raise PaperIndexError("HTTP status 503")
 
 
 class StalledIndex:

@@ -141,7 +141,7 @@ async def test_retry_fetches_an_unreachable_link_again(client, fetcher, workers)
 
 
 async def test_retry_replaces_an_abstract_with_a_pdf_that_became_open(client, fetcher, workers):
-    abstract = await add_link(client, PAYWALLED_PAPER.landing_url)
+    abstract = await add_link(client, PAYWALLED_PAPER.landing_url, title="My name")
     fetcher.bodies[PAYWALLED_PAPER.pdf_urls[0]] = build_pdf(["Caffeine delays sleep."])
 
     await client.post(f"/documents/{abstract['id']}/retry")

@@ -1,8 +1,23 @@
 """Helpers for tests of links, lookups and imports."""
 
 from dev.source_services import SampleUrlFetcher
+from pincite.integrations.paper_indexes.types import PaperIndexError
 from pincite.integrations.url_fetcher import FetchedResource
 from tests.support.api import create_id, get_json, wait_until, wait_until_processed
+from tests.support.pdfs import build_pdf
+
+TITLE = "Afternoon naps and the recall of word pairs"
+DOI = "10.5555/naps.2024"
+
+
+class FailingIndex:
+    name = "Failing"
+
+    async def search_papers(self, query, limit):
+        raise PaperIndexError("HTTP status 503")
+
+    async def get_paper(self, identifiers):
+        raise PaperIndexError("HTTP status 503")
 
 
 class ScriptedFetcher(SampleUrlFetcher):
@@ -19,6 +34,10 @@ class ScriptedFetcher(SampleUrlFetcher):
         if url in self.bodies:
             return FetchedResource(url, self.bodies[url], "text/html")
         return await super().fetch_url(url, **limits)
+
+
+def build_paper_pdf(title=TITLE, text="Naps improve recall."):
+    return build_pdf([f"https://doi.org/{DOI}\n\n{text}"], title=title)
 
 
 async def post_link(client, url, **fields):

@@ -20,7 +20,7 @@ class PaperRecord:
     # Each name is written "Given Family".
     authors: list[str] = field(default_factory=list)
     # The same names, where the source gives their parts.
-    structured_authors: list[CslName] | None = None
+    structured_authors: list[CslName] | None = field(default=None, kw_only=True)
     year: int | None = None
     venue: str | None = None
     volume: str | None = None
