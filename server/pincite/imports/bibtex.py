@@ -4,7 +4,7 @@ import logging
 import re
 from collections.abc import Iterator
 
-import bibtexparser
+from bibtexparser.entrypoint import parse_string
 from bibtexparser.middlewares.names import (
     parse_single_name_into_parts,
     split_multiple_persons_names,
@@ -36,7 +36,7 @@ def count_bibtex_entries(text: str) -> int:
 
 def parse_bibtex(text: str) -> Iterator[LibraryEntry]:
     # No middleware: it resolves no `#` concatenation, and decodes LaTeX even in a DOI or URL.
-    library = bibtexparser.parse_string(text, parse_stack=[])
+    library = parse_string(text, parse_stack=[])
     macros: dict[str, str] = {}
     for block in library.blocks:
         line = (block.start_line or 0) + 1

@@ -3,7 +3,7 @@
 import functools
 import re
 
-from pylatexenc.latex2text import LatexNodes2Text
+from pylatexenc.latex2text import LatexNodes2Text  # type: ignore[import-untyped]
 
 from pincite.integrations.plain_text import format_script, strip_markup
 

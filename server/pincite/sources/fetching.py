@@ -9,7 +9,12 @@ from pincite.clock import get_current_time
 from pincite.context import Context
 from pincite.documents.files import CheckedPdf, assign_file, check_pdf
 from pincite.documents.matching import build_title_keys
-from pincite.documents.metadata import apply_bibliographic_record, get_identifiers, get_printed_title, get_record
+from pincite.documents.metadata import (
+    apply_bibliographic_record,
+    get_identifiers,
+    get_printed_title,
+    get_record,
+)
 from pincite.documents.steps import (
     ClaimLostError,
     enqueue_step,
@@ -52,7 +57,12 @@ async def _start_fetch(context: Context, claimed: Document) -> PaperRecord | Non
         if not document.has_bibliographic_record:
             return None
         await session.refresh(document, ["abstract", "pdf_urls"])
-        return replace(get_record(document), title=get_printed_title(document), abstract=document.abstract, pdf_urls=document.pdf_urls)
+        return replace(
+            get_record(document),
+            title=get_printed_title(document),
+            abstract=document.abstract,
+            pdf_urls=document.pdf_urls,
+        )
 
 
 async def _save_record(context: Context, claimed: Document, record: PaperRecord | None) -> None:

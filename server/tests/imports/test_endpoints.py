@@ -24,7 +24,10 @@ async def test_entry_keeps_its_key_and_joins_the_collection(client):
     await post_import(client, ENTRY, collectionId=collection["id"])
 
     [document] = await list_live_documents(client)
-    assert (document["citationKey"], document["collectionIds"]) == ("okafor2024", [collection["id"]])
+    assert (document["citationKey"], document["collectionIds"]) == (
+        "okafor2024",
+        [collection["id"]],
+    )
 
 
 async def test_skipped_entries_have_a_line_and_a_reason(client):
@@ -71,7 +74,9 @@ async def test_repeated_id_returns_the_first_import(client):
 async def test_imports_are_listed_newest_first(client):
     import_ids = [(await post_import(client, ENTRY)).json()["id"] for _ in range(2)]
 
-    assert [item["id"] for item in (await get_json(client, "/imports"))["items"]] == import_ids[::-1]
+    assert [item["id"] for item in (await get_json(client, "/imports"))["items"]] == import_ids[
+        ::-1
+    ]
 
 
 @pytest.mark.parametrize("suffix", ["", "/skipped-entries"])

@@ -1,7 +1,7 @@
 import pytest
 
-from pincite.errors import ApiError
 from pincite.documents.matching import fold_file_name
+from pincite.errors import ApiError
 from pincite.imports.parsing import MAX_ENTRY_COUNT, parse_library_file
 
 RIS_RECORD = "TY  - JOUR\nTI  - Sleep\nER  - \n"
@@ -71,7 +71,9 @@ def test_bibtex_identifier_is_read(fields, expected_id):
     ],
 )
 def test_bibtex_file_name_is_read(value):
-    assert parse_bibtex_fields(f"file = {{{value}}}").file_names == [fold_file_name("García 2019.pdf")]
+    assert parse_bibtex_fields(f"file = {{{value}}}").file_names == [
+        fold_file_name("García 2019.pdf")
+    ]
 
 
 def test_bibtex_macros_are_concatenated():

@@ -110,7 +110,11 @@ async def test_redirect_to_another_scheme_is_blocked(server, fetcher):
 
 
 async def test_size_limit_applies_to_the_decompressed_body(server, fetcher):
-    server.routes["/"] = (200, {"Content-Encoding": "gzip"}, gzip.compress(bytes(MAX_PAGE_BYTES + 1)))
+    server.routes["/"] = (
+        200,
+        {"Content-Encoding": "gzip"},
+        gzip.compress(bytes(MAX_PAGE_BYTES + 1)),
+    )
 
     assert await get_error_code(fetcher.fetch_url(f"{server.url}/")) == FetchErrorCode.TOO_LARGE
 

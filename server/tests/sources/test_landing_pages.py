@@ -5,7 +5,9 @@ from pincite.sources.landing_pages import parse_landing_page
 def parse_tags(*tags):
     head = "".join(f'<meta name="{name}" content="{content}">' for name, content in tags)
     html = f"<!doctype html><html><head>{head}</head><body><p>Text</p></body></html>"
-    return parse_landing_page(FetchedResource("https://example.org/a/1", html.encode(), "text/html"))
+    return parse_landing_page(
+        FetchedResource("https://example.org/a/1", html.encode(), "text/html")
+    )
 
 
 def test_citation_tags_give_the_metadata():

@@ -49,7 +49,9 @@ async def look_up_document(context, client, document):
 
 async def advance_time(context, duration):
     async with context.sessions.begin() as session:
-        await session.execute(update(Document).values(lookup_due_at=Document.lookup_due_at - duration))
+        await session.execute(
+            update(Document).values(lookup_due_at=Document.lookup_due_at - duration)
+        )
 
 
 async def test_record_completes_an_upload(client, context):
@@ -105,7 +107,9 @@ async def test_lookup_is_repeated_after_an_index_failed(client, context, indexes
 async def test_later_retraction_is_found(client, context, indexes):
     upload = await add_document(client, build_paper_pdf())
     await run_due_lookups(context)
-    indexes[:] = [SamplePaperIndex([replace(RECORD, title=f"RETRACTED: {TITLE}", is_retracted=True)])]
+    indexes[:] = [
+        SamplePaperIndex([replace(RECORD, title=f"RETRACTED: {TITLE}", is_retracted=True)])
+    ]
 
     await advance_time(context, RECHECK_INTERVAL)
     document = await look_up_document(context, client, upload)

@@ -53,7 +53,9 @@ async def add_link(client, url, **fields):
 
 async def post_import(client, text, **fields):
     return await client.post(
-        "/imports", data={"id": create_id()} | fields, files={"file": ("library.bib", text.encode())}
+        "/imports",
+        data={"id": create_id()} | fields,
+        files={"file": ("library.bib", text.encode())},
     )
 
 
