@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import type { ComponentType } from 'react';
 
 import App from '@/src/App';
+import { notifyOfFinishedAnswers } from '@/src/features/threads/answerNotices';
 import { setServices } from '@/src/services/registry';
 import type { AppServices } from '@/src/services/types';
 import { runBackgroundSync } from '@/src/stores/useSessionStore';
@@ -13,7 +14,10 @@ import { runBackgroundSync } from '@/src/stores/useSessionStore';
  */
 export function startApp(services: AppServices, Root: ComponentType = App): void {
     setServices(services);
-    services.backgroundTask.register(runBackgroundSync);
+    services.backgroundTask.register(async () => {
+        await runBackgroundSync();
+        await notifyOfFinishedAnswers();
+    });
     void SplashScreen.preventAutoHideAsync();
     registerRootComponent(Root);
 }
