@@ -8,7 +8,7 @@ const MACOS_PATHS = ['Chromium', 'Google Chrome'].map(
 
 /** Returns CHROMIUM_PATH, or the first Chromium on PATH or in /Applications. */
 export function findChromium(): string {
-    const directories = (process.env.PATH ?? '').split(path.delimiter);
+    const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
     const candidates = EXECUTABLE_NAMES.flatMap((name) =>
         directories.map((directory) => path.join(directory, name)),
     );

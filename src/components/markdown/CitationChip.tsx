@@ -22,7 +22,8 @@ const CitationChip: React.FC<CitationChipProps> = ({
 }) => {
     const { t } = useTranslation();
     const { isRemoved, isRetracted } = useCitationSource(citation);
-    const { n, page, kind } = citation;
+    const { n, kind } = citation;
+    const page = citation.page ?? 1;
 
     if (isRemoved) {
         return (
