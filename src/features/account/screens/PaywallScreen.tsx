@@ -111,6 +111,7 @@ const PaywallScreen: React.FC<Pick<RootScreenProps<'Paywall'>, 'route'>> = ({ ro
     return (
         <SheetScreen
             title={t(`paywall.title.${reason}`)}
+            titleVariant="title"
             onClose={navigation.goBack}
             footer={renderActions()}
         >

@@ -14,6 +14,8 @@ import { renderWithProviders } from '@/src/testing/renderWithProviders';
 
 import SignInScreen from './SignInScreen';
 
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
 let api: InMemoryApi;
 let services: FakeServices;
 
@@ -38,7 +40,6 @@ const expectSignedIn = () =>
 beforeEach(async () => {
     ({ api, services } = await installInMemoryApi({ isSignedIn: false }));
 });
-afterEach(() => jest.useRealTimers());
 
 describe('e-mail', () => {
     test('sends a code to the trimmed address', async () => {
@@ -108,7 +109,6 @@ describe('code', () => {
     });
 
     test('allows a new code after 30 seconds', async () => {
-        jest.useFakeTimers();
         await submitEmail();
         expect(screen.getByRole('button', { name: /Send a new code/ })).toBeDisabled();
 
