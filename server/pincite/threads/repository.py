@@ -69,7 +69,7 @@ async def count_documents_by_status(
         .where(build_scope_filter(user_id, scope))
         .group_by(Document.processing)
     )
-    return dict(rows.tuples().all())
+    return dict(rows.all())
 
 
 def _create_turn(answer: Message) -> Turn:
