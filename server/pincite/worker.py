@@ -45,6 +45,12 @@ RECONNECT_DELAY_SECONDS = 1
 logger = structlog.get_logger()
 
 
+class QueueWorker(Worker):
+    async def start_jobs(self, job_ids: list[bytes]) -> None:
+        """Skips this worker's running jobs, which arq would look up in Redis on every poll."""
+        await super().start_jobs([id_ for id_ in job_ids if id_.decode() not in self.tasks])
+
+
 def get_concurrency(settings: Settings, queue: Queue) -> int:
     # One OCR job already spreads its pages over every process.
     return {
@@ -77,7 +83,7 @@ def create_cron_job(context: Context, job: Job, interval_seconds: int) -> CronJo
 
 def create_worker(context: Context, queue: Queue, *, is_periodic: bool = True) -> Worker:
     jobs = [job for job in JOBS if job.queue is queue]
-    return Worker(
+    return QueueWorker(
         functions=[
             func(
                 bind_context(context, job), name=job.function.__name__, timeout=job.timeout_seconds
