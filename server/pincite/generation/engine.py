@@ -1,6 +1,6 @@
 """The contract between an answer engine and the code that streams its answer."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncGenerator
 from dataclasses import dataclass
 from typing import Literal, Protocol
 from uuid import UUID
@@ -69,5 +69,5 @@ AnswerPart = Text | Reference | Statement | Progress | Usage
 class AnswerEngine(Protocol):
     def generate_answer(
         self, request: AnswerRequest, retriever: Retriever
-    ) -> AsyncIterator[AnswerPart]:
+    ) -> AsyncGenerator[AnswerPart]:
         """Yields the answer. Quotes, pages and boxes come from verification, not from here."""

@@ -93,3 +93,9 @@ async def sum_ledger(context, client):
     total = func.sum(CreditEntry.monthly_delta + CreditEntry.pack_delta)
     async with context.sessions() as session:
         return await session.scalar(select(total).where(CreditEntry.user_id == client.user_id))
+
+
+async def delete_event_logs(context, client):
+    await context.redis.delete(
+        *await context.redis.keys(context.build_user_key(client.user_id, "answer", "*"))
+    )

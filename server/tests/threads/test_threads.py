@@ -1,5 +1,8 @@
+from datetime import timedelta
+
 import pytest
 
+from pincite.threads import tasks
 from pincite.threads.titles import create_title
 from tests.support.answers import ask, create_thread
 from tests.support.api import create_id, get_json
@@ -29,6 +32,16 @@ async def test_list_omits_passage_threads(client):
     await create_thread(client, purpose="passage")
 
     assert (await get_json(client, "/threads"))["items"] == []
+
+
+async def test_purge_deletes_only_old_passage_threads(client, context, monkeypatch):
+    thread_ids = [await create_thread(client, purpose) for purpose in ("passage", "question")]
+    monkeypatch.setattr(tasks, "PASSAGE_THREAD_RETENTION", timedelta(seconds=-1))
+
+    await tasks.purge_passage_threads(context)
+
+    responses = [await client.get(f"/threads/{thread_id}") for thread_id in thread_ids]
+    assert [response.status_code for response in responses] == [404, 200]
 
 
 async def test_changing_scope_keeps_title(client):
@@ -92,7 +105,7 @@ async def test_record_of_another_user_is_not_found(client, other_client, worker,
     assert response.status_code == 404
 
 
-@pytest.mark.parametrize("content", ["", " \n", "\0", "a" * 4001])
+@pytest.mark.parametrize("content", ["", " \n", "\0", pytest.param("a" * 4001, id="long")])
 async def test_empty_or_oversized_question_is_refused(client, content):
     path = f"/threads/{await create_thread(client)}/messages"
 

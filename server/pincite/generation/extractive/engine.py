@@ -1,7 +1,7 @@
 """The AnswerEngine that needs no model."""
 
 import re
-from collections.abc import AsyncIterator
+from collections.abc import AsyncGenerator
 from dataclasses import replace
 
 from pincite.generation.engine import (
@@ -34,7 +34,7 @@ class ExtractiveEngine:
 
     async def generate_answer(
         self, request: AnswerRequest, retriever: Retriever
-    ) -> AsyncIterator[AnswerPart]:
+    ) -> AsyncGenerator[AnswerPart]:
         yield Progress("searching")
         blocks = await _compose_answer(request, retriever)
         quote_count = sum(isinstance(part, Reference) for block in blocks for part in block)

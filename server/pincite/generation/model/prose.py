@@ -35,10 +35,12 @@ async def write_prose(
             else:
                 segments = splitter.split_chunk(item)
             for statement in map(checker.check_segment, filter(None, segments)):
-                if not repeat_filter.is_repeat(statement):
-                    has_new_text = True
-                    yield model.get_usage()
-                    yield statement
+                if repeat_filter.is_repeat(statement):
+                    continue
+                needs_space = not has_new_text and request.resume_text[-1:].strip()
+                has_new_text = True
+                yield model.get_usage()
+                yield Statement((Text(" "), *statement.parts)) if needs_space else statement
     if not has_new_text and not request.resume_text:
         raise ChatModelError("model_unavailable", f"completion has no text, {is_truncated=}")
     yield model.get_usage()
