@@ -1,5 +1,6 @@
 """Combines the pages of a PDF into its chunks, page labels and metadata."""
 
+from dataclasses import replace
 from pathlib import Path
 
 from pincite.pdf.chunks import build_chunk
@@ -16,6 +17,7 @@ from pincite.pdf.types import ExtractedDocument
 
 
 def assemble_document(path: Path, pages: list[Page]) -> ExtractedDocument:
+    """Leaves the thumbnail empty, so that another process can render it meanwhile."""
     items = [
         (page, block)
         for page, blocks in zip(pages, find_content_blocks(pages), strict=True)
@@ -31,7 +33,7 @@ def assemble_document(path: Path, pages: list[Page]) -> ExtractedDocument:
         page_labels=find_page_labels(pages),
         chunks=[build_chunk(paragraph, vocabulary) for paragraph in paragraphs],
         metadata=metadata,
-        thumbnail_jpeg=render_thumbnail(path),
+        thumbnail_jpeg=b"",
         ocr_pages=[page.number for page in pages if page.needs_ocr],
     )
 
@@ -39,4 +41,4 @@ def assemble_document(path: Path, pages: list[Page]) -> ExtractedDocument:
 def extract_document(path: Path) -> ExtractedDocument:
     """Extracts in the calling process. `PdfProcessor` does the same in child processes."""
     pages = read_pages(path, range(count_pages(path)))
-    return assemble_document(path, pages)
+    return replace(assemble_document(path, pages), thumbnail_jpeg=render_thumbnail(path))

@@ -34,7 +34,7 @@ def open_pdf(path: Path) -> Iterator[pypdfium2.PdfDocument]:
 
 
 def read_info(pdf: pypdfium2.PdfDocument) -> dict[str, str]:
-    """Returns the standard entries of the Info dictionary; a missing or undecodable one is empty."""
+    """Returns the Info dictionary's standard entries. A missing or undecodable one is empty."""
     info = dict.fromkeys(pdf.METADATA_KEYS, "")
     for key in info:
         with suppress(UnicodeDecodeError):

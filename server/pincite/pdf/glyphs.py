@@ -12,6 +12,8 @@ from pypdfium2 import raw
 
 FloatArray = NDArray[np.float64]
 MAX_FONT_NAME_BYTES = 256
+# A dense journal page has 10,000.
+MAX_PAGE_CHARACTER_COUNT = 100_000
 
 
 class TextStyle(NamedTuple):
@@ -30,10 +32,11 @@ class GlyphReader:
 
     def read_text(self) -> str:
         """Returns one code unit per character index, so surrogates stay unpaired."""
-        handle, count = self._text_page.raw, self._text_page.count_chars()
+        handle = self._text_page.raw
+        count = min(self._text_page.count_chars(), MAX_PAGE_CHARACTER_COUNT)
         buffer = (ctypes.c_ushort * (count + 1))()
         if raw.FPDFText_GetText(handle, 0, count, buffer) == count + 1:
-            code_points = np.frombuffer(buffer, np.uint16, count).astype(np.uint32)
+            code_points = np.frombuffer(bytes(buffer), np.uint16, count).astype(np.uint32)
         else:
             # The bulk call skips control characters, which shifts the indexes.
             values = [raw.FPDFText_GetUnicode(handle, index) for index in range(count)]
@@ -59,6 +62,11 @@ class GlyphReader:
         vertical_scale = abs(matrix.a * matrix.d - matrix.b * matrix.c) / horizontal_scale
         angle = math.atan2(matrix.b * size, matrix.a * size)
         return TextStyle(abs(size) * vertical_scale, math.degrees(angle))
+
+    def is_invisible(self, index: int) -> bool:
+        text_object = raw.FPDFText_GetTextObject(self._text_page.raw, index)
+        render_mode = raw.FPDFTextObj_GetTextRenderMode(text_object)
+        return bool(render_mode == raw.FPDF_TEXTRENDERMODE_INVISIBLE)
 
     def read_font_name(self, index: int) -> str:
         """Returns the name without its subset prefix; empty for a font that has none."""

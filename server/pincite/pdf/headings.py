@@ -12,7 +12,8 @@ MAX_HEADING_LENGTH = 130
 # A longer unnumbered heading that ends with a period is an emphasized sentence.
 MAX_LABEL_WORD_COUNT = 5
 # Ratios to the size of the body text.
-MIN_HEADING_SIZE = 0.85
+MIN_HEADING_SIZE = 0.87
+MIN_SMALL_CAPITALS_SIZE = 0.75
 LARGE_HEADING_SIZE = 1.15
 MIN_LETTER_SHARE = 0.7
 NUMBER_PATTERN = re.compile(
@@ -20,6 +21,8 @@ NUMBER_PATTERN = re.compile(
     r"((?:\d{1,2}|[A-Z])(?:\.\d{1,2})+\.?|\d{1,2}[.)]?|[IVX]{1,4}\.|[A-H][.:]?)"
     r"(?: \|)? (?=[^\W\d_a-z])"
 )
+# A footnote, a formula, an address or a part of a sentence.
+NON_HEADING_PATTERN = re.compile(r"^\W|^\d+[A-Za-z]{2}|[=@，。]|://|[.,;]$")
 ABSTRACT_NAMES = re.compile("abstract|resumen|resumo|resume|zusammenfassung|摘要")
 REFERENCE_NAMES = re.compile(
     r"(?:bibliographical)?references?(?:andnotes|cited|list)?|bibliography|bibliographie"
@@ -98,15 +101,14 @@ def parse_heading(block: Block, body: BodyStyle) -> Heading | None:
         has_own_font = all(
             line.has_single_font and line.font_name != body.font_name for line in block.lines
         )
+        min_size = MIN_SMALL_CAPITALS_SIZE if number and title.isupper() else MIN_HEADING_SIZE
         is_styled = has_own_font or title.isupper() or relative_size >= LARGE_HEADING_SIZE
         if (
             not (is_styled or "." in number.rstrip("."))
-            or relative_size < MIN_HEADING_SIZE
+            or relative_size < min_size
             or letter_count < max(3, 0 if number else MIN_LETTER_SHARE * len(title))
             or title[0].islower()
-            or not title[0].isalnum()
-            or title[-1] in ".,;"
-            or "=" in title
+            or NON_HEADING_PATTERN.search(title)
             or block.lines[0].cell_count > 1 + bool(number)
             or CAPTION_PATTERN.match(text)
         ):
@@ -122,8 +124,10 @@ def encloses(outer: Heading, inner: Heading) -> bool:
         return outer.level < inner.level
     if inner.level == 1:
         return False
+    if outer.number:
+        return outer.level is not None or not inner.number
     if outer.prominence == inner.prominence:
-        return bool(outer.number) or outer.has_subsections
+        return outer.has_subsections
     return outer.prominence > inner.prominence
 
 

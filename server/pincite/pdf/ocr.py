@@ -1,5 +1,6 @@
 """Adds a text layer to scanned pages with OCRmyPDF, one page per call."""
 
+import math
 from collections.abc import Mapping, Sequence
 from contextlib import ExitStack
 from pathlib import Path
@@ -7,13 +8,41 @@ from pathlib import Path
 import ocrmypdf
 import pikepdf
 import pypdfium2
+from PIL.Image import DecompressionBombError
 
 from pincite.pdf.errors import PdfError, PdfErrorCode
 from pincite.pdf.files import open_pdf
+from pincite.pdf.scan_detection import measure_graphics
 
+RENDER_DPI = 200
+MAX_PIXEL_COUNT = 12_000_000
+MAX_SCAN_SIZE_POINTS = 1250
+MIN_PHOTO_COVERAGE = 0.25
 # Tesseract runs up to three times per page: for orientation, skew and recognition.
 TESSERACT_TIMEOUT_SECONDS = 180
 TESSERACT_ANALYSIS_TIMEOUT_SECONDS = 30
+
+
+def write_page_image(page: pypdfium2.PdfPage, output_path: Path) -> None:
+    """Writes a PDF of the page's size that holds only its image."""
+    width, height = page.get_size()
+    scale = min(RENDER_DPI / 72, math.sqrt(MAX_PIXEL_COUNT / (width * height)))
+    page.render(scale=scale).to_pil().save(output_path, "PDF", resolution=72 * scale, quality=80)
+
+
+def write_ocr_input(source_path: Path, page_number: int, output_path: Path) -> bool:
+    """Writes the page as a PDF of its own, and returns whether it is a scan."""
+    with open_pdf(source_path) as source:
+        page = source[page_number - 1]
+        is_scan = measure_graphics(page).image_coverage >= MIN_PHOTO_COVERAGE
+        # OCRmyPDF keeps a scan's resolution and colour depth, but renders all else at 400 dpi.
+        if is_scan and max(page.get_size()) <= MAX_SCAN_SIZE_POINTS:
+            single_page = pypdfium2.PdfDocument.new()
+            single_page.import_pages(source, [page_number - 1])
+            single_page.save(output_path)
+        else:
+            write_page_image(page, output_path)
+    return is_scan
 
 
 def recognize_page(
@@ -22,18 +51,17 @@ def recognize_page(
     """Returns a one-page PDF with the upright image of the 1-based `page` and its text."""
     input_path = work_directory / f"{page}-input.pdf"
     output_path = work_directory / f"{page}-output.pdf"
-    with open_pdf(source_path) as source:
-        single_page = pypdfium2.PdfDocument.new()
-        single_page.import_pages(source, [page - 1])
-        single_page.save(input_path)
+    is_scan = write_ocr_input(source_path, page, input_path)
     try:
         ocrmypdf.ocr(
             input_path,
             output_path,
             language=list(languages),
-            mode="force",
-            rotate_pages=True,
-            deskew=True,
+            mode="force" if is_scan else "skip",
+            rotate_pages=is_scan,
+            deskew=is_scan,
+            # One threshold for the whole page would blacken the shadows in a photograph.
+            tesseract_thresholding="sauvola",
             output_type="pdf",
             rasterizer="pypdfium",
             ocr_engine="tesseract",
@@ -44,7 +72,7 @@ def recognize_page(
             tesseract_timeout=TESSERACT_TIMEOUT_SECONDS,
             tesseract_non_ocr_timeout=TESSERACT_ANALYSIS_TIMEOUT_SECONDS,
         )
-    except ocrmypdf.ExitCodeException as error:
+    except (ocrmypdf.ExitCodeException, DecompressionBombError) as error:
         raise PdfError(PdfErrorCode.OCR_FAILED, f"page {page}: {error!r}") from error
     return output_path
 

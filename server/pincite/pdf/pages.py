@@ -9,24 +9,48 @@ import pypdfium2
 from pincite.pdf.blocks import build_blocks
 from pincite.pdf.files import open_pdf
 from pincite.pdf.glyphs import GlyphReader
-from pincite.pdf.layout import Page
+from pincite.pdf.layout import Line, Page
 from pincite.pdf.lines import build_lines
 from pincite.pdf.normalization import normalize_word
-from pincite.pdf.scan_detection import needs_ocr
+from pincite.pdf.scan_detection import has_invisible_text, needs_ocr
 from pincite.pdf.words import read_segments
 
 THUMBNAIL_SIZE_PX = 320
 MAX_LABEL_LENGTH = 20
 
 
+def find_main_turn_count(segments: list[Line]) -> int:
+    lengths = [0] * 4
+    for segment in segments:
+        lengths[segment.turn_count] += len(segment.text)
+    return lengths.index(max(lengths))
+
+
 def read_page(pdf: pypdfium2.PdfDocument, index: int) -> Page:
     with closing(pdf[index]) as page:
+        width, height = page.get_size()
+        rotation = page.get_rotation()
         reader = GlyphReader(page.get_textpage())
         text = reader.read_text()
-        blocks = build_blocks(build_lines(read_segments(page, reader, text)))
-        width, height = page.get_size()
+        segments = read_segments(page, reader, text, rotation)
+        if turn_count := find_main_turn_count(segments):
+            # PDFium scrambles the lines of sideways text, so the page is turned in memory.
+            page.set_rotation((rotation - 90 * turn_count) % 360)
+            reader = GlyphReader(page.get_textpage())
+            text = reader.read_text()
+            segments = read_segments(page, reader, text, rotation)
+        blocks = build_blocks(build_lines(segments))
         label = normalize_word(pdf.get_page_label(index))[:MAX_LABEL_LENGTH]
-        return Page(index + 1, width, height, label, blocks, needs_ocr(page, text, blocks))
+        has_ocr_text = bool(blocks) and has_invisible_text(reader, text)
+        return Page(
+            number=index + 1,
+            width=width,
+            height=height,
+            label=label,
+            blocks=blocks,
+            needs_ocr=needs_ocr(page, text, blocks, has_ocr_text),
+            has_ocr_text=has_ocr_text,
+        )
 
 
 def read_pages(path: Path, indexes: range) -> list[Page]:

@@ -9,6 +9,7 @@ from pincite.pdf.headings import (
     REFERENCE_NAMES,
     BodyStyle,
     Heading,
+    is_standard_heading,
     open_section,
     parse_heading,
 )
@@ -63,24 +64,28 @@ def classify_block(block: Block, body: BodyStyle, section_kind: ChunkKind) -> Ch
     return section_kind
 
 
-def find_headings(blocks: list[Block], body: BodyStyle) -> dict[int, Heading]:
-    """Returns headings by block index. Unlike a label in a figure, a heading precedes text."""
+def find_headings(blocks: list[Block], body: BodyStyle) -> dict[Block, Heading]:
+    """Unlike a label in a figure or a table, a heading precedes text or further headings."""
     headings = {}
-    stacked_count = MAX_STACKED_HEADING_COUNT
-    for index in reversed(range(len(blocks))):
-        block = blocks[index]
+    distance_to_text = MAX_STACKED_HEADING_COUNT
+    for block in reversed(blocks):
         heading = parse_heading(block, body)
-        if heading and (heading.level or stacked_count < MAX_STACKED_HEADING_COUNT):
-            is_table_cell = stacked_count >= MAX_STACKED_HEADING_COUNT and (
-                block.font_size < 0.95 * body.font_size and not heading.has_name(REFERENCE_NAMES)
-            )
-            if not is_table_cell:
-                headings[index] = heading
-                stacked_count += 1
-                continue
-        is_text = is_running_text(block) and not CAPTION_PATTERN.match(block.text)
-        stacked_count = 0 if is_text else MAX_STACKED_HEADING_COUNT
+        if heading and (
+            distance_to_text < MAX_STACKED_HEADING_COUNT
+            or heading.has_name(REFERENCE_NAMES)
+            or (heading.level and (heading.title.isupper() or not is_small(block, body)))
+        ):
+            headings[block] = heading
+            distance_to_text += 1
+        elif is_running_text(block) and not CAPTION_PATTERN.match(block.text):
+            distance_to_text = 0
+        else:
+            distance_to_text = MAX_STACKED_HEADING_COUNT
     return headings
+
+
+def is_small(block: Block, body: BodyStyle) -> bool:
+    return body.font_size > SAME_SIZE_RATIO * block.font_size
 
 
 def get_section_kind(heading: Heading) -> ChunkKind:
@@ -97,12 +102,14 @@ def classify_blocks(
     open_headings: list[Heading] = []
     section_kind, section_page, is_section_start = ChunkKind.BODY, 0, False
     paragraphs = []
-    for index, (page, block) in enumerate(items):
+    for page, block in items:
         if block in front_matter:
             paragraphs.append(Paragraph(page, [block], ChunkKind.FRONT_MATTER, [], False))
             continue
-        heading = headings.get(index)
-        if heading and not is_reference_fragment(heading, section_kind, block, body):
+        heading = headings.get(block)
+        # Journal names and initials in a reference list look like small headings.
+        is_in_reference = section_kind == ChunkKind.REFERENCE and is_small(block, body)
+        if heading and (not is_in_reference or is_standard_heading(block.text)):
             open_headings = open_section(open_headings, heading, is_stacked=is_section_start)
             section_kind, section_page = get_section_kind(heading), page.number
             is_section_start = True
@@ -117,15 +124,6 @@ def classify_blocks(
         paragraphs.append(Paragraph(page, [block], kind, titles, starts_section))
     mark_untitled_references(paragraphs)
     return paragraphs
-
-
-def is_reference_fragment(
-    heading: Heading, section_kind: ChunkKind, block: Block, body: BodyStyle
-) -> bool:
-    """Journal names and initials in a reference list look like small headings."""
-    is_small = block.font_size < 0.95 * body.font_size
-    is_standard = heading.level is not None and heading.title in block.text[: len(heading.title)]
-    return section_kind == ChunkKind.REFERENCE and is_small and not is_standard
 
 
 def mark_untitled_references(paragraphs: list[Paragraph]) -> None:

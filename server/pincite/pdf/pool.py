@@ -5,6 +5,7 @@ import multiprocessing
 import resource
 import sys
 from collections.abc import Awaitable, Callable, Iterable
+from pathlib import Path
 from typing import ParamSpec, TypeVar
 
 from pebble import ProcessExpired, ProcessPool
@@ -14,12 +15,21 @@ from pincite.pdf.errors import PdfError, PdfErrorCode
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
 
+STATM_DATA_INDEX = 5
+# Children are forked from a server that has imported these, so they start at once and share
+# memory. Forking the caller itself could deadlock, because it has threads.
+PRELOADED_MODULES = ["pincite.pdf.extraction"]
+
 
 def limit_memory(limit_bytes: int) -> None:
+    """Allows the process to grow by `limit_bytes`."""
+    resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
     # Other kernels do not count anonymous mappings against RLIMIT_DATA.
     if sys.platform == "linux":
-        resource.setrlimit(resource.RLIMIT_DATA, (limit_bytes, limit_bytes))
-    resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
+        # NumPy has already reserved an amount that depends on the number of cores.
+        data_page_count = int(Path("/proc/self/statm").read_text().split()[STATM_DATA_INDEX])
+        total_bytes = data_page_count * resource.getpagesize() + limit_bytes
+        resource.setrlimit(resource.RLIMIT_DATA, (total_bytes, total_bytes))
 
 
 class IsolatedPool:
@@ -35,12 +45,13 @@ class IsolatedPool:
     ) -> None:
         self._timeout_seconds = timeout_seconds
         self._crash_code = crash_code
+        context = multiprocessing.get_context("forkserver")
+        context.set_forkserver_preload(PRELOADED_MODULES)
         self._pool = ProcessPool(
             max_workers=process_count,
             initializer=limit_memory,
             initargs=[memory_limit_bytes],
-            # Forking a process that has threads can deadlock the child.
-            context=multiprocessing.get_context("spawn"),
+            context=context,
         )
 
     async def run_function(
@@ -62,7 +73,7 @@ class IsolatedPool:
         return result
 
     def close(self) -> None:
-        self._pool.stop()
+        self._pool.stop()  # type: ignore[no-untyped-call]
         self._pool.join()
 
 

@@ -1,13 +1,16 @@
 """The asynchronous entry point to everything that parses or writes a PDF."""
 
+import asyncio
 import math
 import tempfile
 from collections.abc import Awaitable, Callable, Sequence
+from dataclasses import replace
 from pathlib import Path
 
 from pincite.pdf import extraction, files, location, ocr, typesetting
-from pincite.pdf.errors import PdfErrorCode
-from pincite.pdf.pages import read_pages
+from pincite.pdf.errors import PdfError, PdfErrorCode
+from pincite.pdf.layout import Page
+from pincite.pdf.pages import read_pages, render_thumbnail
 from pincite.pdf.pool import IsolatedPool, map_concurrently
 from pincite.pdf.types import Article, ExtractedDocument, TextLocation
 
@@ -16,11 +19,18 @@ PARSER_MEMORY_LIMIT_BYTES = 1024**3
 # Each batch loads the fonts again; a long batch would delay other documents.
 MIN_BATCH_PAGE_COUNT = 2
 MAX_BATCH_PAGE_COUNT = 25
+# Bounds the memory of the calling process, at about three times that of 1,000 dense pages.
+MAX_TEXT_SIZE = 30_000_000
+LINE_OVERHEAD = 50
 OCR_TIMEOUT_SECONDS = 300
 OCR_MEMORY_LIMIT_BYTES = 2 * 1024**3
 
 # Receives the number of finished pages and the total.
 ProgressCallback = Callable[[int, int], Awaitable[None]]
+
+
+def measure_text_size(page: Page) -> int:
+    return sum(len(block.text) + LINE_OVERHEAD * len(block.lines) for block in page.blocks)
 
 
 class PdfProcessor:
@@ -56,13 +66,24 @@ class PdfProcessor:
         indexes = range(await self.count_pages(path))
         batch_size = math.ceil(len(indexes) / self._process_count)
         batch_size = min(max(batch_size, MIN_BATCH_PAGE_COUNT), MAX_BATCH_PAGE_COUNT)
-        batches = await map_concurrently(
-            lambda start: run_function(read_pages, path, indexes[start : start + batch_size]),
-            indexes[::batch_size],
-            self._process_count,
-        )
+        text_size = 0
+
+        async def read_batch(start: int) -> list[Page]:
+            nonlocal text_size
+            batch = await run_function(read_pages, path, indexes[start : start + batch_size])
+            text_size += sum(map(measure_text_size, batch))
+            if text_size > MAX_TEXT_SIZE:
+                message = f"text size {text_size} exceeds {MAX_TEXT_SIZE}"
+                raise PdfError(PdfErrorCode.TOO_MANY_PAGES, message)
+            return batch
+
+        batches = await map_concurrently(read_batch, indexes[::batch_size], self._process_count)
         pages = [page for batch in batches for page in batch]
-        return await run_function(extraction.assemble_document, path, pages)
+        document, thumbnail_jpeg = await asyncio.gather(
+            run_function(extraction.assemble_document, path, pages),
+            run_function(render_thumbnail, path),
+        )
+        return replace(document, thumbnail_jpeg=thumbnail_jpeg)
 
     async def add_text_layer(
         self,

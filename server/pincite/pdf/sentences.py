@@ -11,12 +11,12 @@ BOUNDARY_PATTERN = re.compile(
     r"[.?!][\"'”’)\]]*(?:(?<=\D\.)\d{1,3}(?:[,–-]\d{1,3})*|(?: ?\[\d[\d,– -]{0,30}\])+)?(?= )"
     r"|[。？！](?= )"
 )
-ABBREVIATIONS = frozenset(
-    "al approx ca cf ch chap co corp dept dr e.g eg eq eqn eqs fig figs i.e ie inc jr ltd mr mrs"
-    " ms prof ref refs resp sec sect sp spp st subsp suppl tab thm viz vol vs w.r.t a.k.a"
-    " z.b bzw vgl d.h abb".split()
+ABBREVIATION_PATTERN = re.compile(
+    r"al|approx|ca|cf|ch|chap|co|corp|dept|dr|e\.g|eg|eq|eqn|eqs|fig|figs"
+    r"|i\.e|ie|inc|jr|ltd|mr|mrs|ms|prof|ref|refs|resp|sec|sect|sp|spp|st"
+    r"|subsp|suppl|tab|thm|viz|vol|vs|w\.r\.t|a\.k\.a|z\.b|bzw|vgl|d\.h|abb"
 )
-NUMBER_ABBREVIATIONS = frozenset("no nos p pp art def app".split())
+NUMBER_ABBREVIATIONS = frozenset(["no", "nos", "p", "pp", "art", "def", "app"])
 INITIALS_PATTERN = re.compile(r"(?:[A-Z]\.-?)*[A-Z]")
 SENTENCE_OPENER_PATTERN = re.compile(
     r"(?:The|This|These|That|There|Then|Thus|Therefore|However|We|Our|It|In|For|If|As|To|An?)\b[ ,]"
@@ -37,7 +37,7 @@ def is_boundary(text: str, sentence_start: int, match: re.Match[str]) -> bool:
     if match[0][0] != "." or match[0][-1] == ")":
         return True
     word = text[text.rfind(" ", 0, match.start()) + 1 : match.start()].lstrip("([")
-    if word.lower() in ABBREVIATIONS or INITIALS_PATTERN.fullmatch(word):
+    if ABBREVIATION_PATTERN.fullmatch(word.lower()) or INITIALS_PATTERN.fullmatch(word):
         return SENTENCE_OPENER_PATTERN.match(text, next_start) is not None and "." not in word
     if word.lower() in NUMBER_ABBREVIATIONS and next_character.isdigit():
         return False

@@ -73,8 +73,13 @@ def correct_font_size(font_size: float, glyph_heights: list[float]) -> float:
     return max(1.0, sorted(glyph_heights)[len(glyph_heights) * 3 // 4] / CAPITAL_HEIGHT)
 
 
-def read_segments(page: pypdfium2.PdfPage, reader: GlyphReader, text: str) -> list[Line]:
-    """Returns the visible words in content stream order, split at line ends and wide gaps."""
+def read_segments(
+    page: pypdfium2.PdfPage, reader: GlyphReader, text: str, rotation: int
+) -> list[Line]:
+    """Returns the visible words in content stream order, split at line ends and wide gaps.
+
+    `rotation` is the clockwise angle in degrees at which the page is displayed.
+    """
     matches = list(WORD_PATTERN.finditer(text))
     if not matches:
         return []
@@ -108,7 +113,7 @@ def read_segments(page: pypdfium2.PdfPage, reader: GlyphReader, text: str) -> li
         [words[index] for index in kept.tolist()],
         upright[:, kept],
         [runs[index] for index in run_indexes[kept].tolist()],
-        page.get_rotation() // 90,
+        rotation // 90,
     )
 
 

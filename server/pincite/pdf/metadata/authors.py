@@ -19,15 +19,16 @@ AFFILIATION_PATTERN = re.compile(
     r"|technolog|engineering|society|foundation|council|team\b|consortium|facility)",
     re.IGNORECASE,
 )
-NON_NAME_WORDS = frozenset(
-    "a about abstract access accepted ai an analysis anonymous article at author authors"
-    " contents copyright correspondence data for from in introduction is issn journal keywords"
-    " learning model models note of on open original paper published received report review"
-    " study submission summary the this to under using volume with january february september"
-    " october november december".split()
+NON_NAME_WORD_PATTERN = re.compile(
+    r"about|abstract|access|accepted|analysis|anonymous|article|at|author"
+    r"|authors|contents|copyright|correspondence|data|for|from|in|introduction|is"
+    r"|issn|journal|keywords|learning|model|models|note|of|on|open|original|paper"
+    r"|published|received|report|review|study|submission|summary|the|this|to|under"
+    r"|using|volume|with|january|february|september|october|november|december"
 )
-NAME_PARTICLES = frozenset(
-    "al bin da das de del della den der di do dos du el la le ten ter van von y".split()
+NAME_PARTICLE_PATTERN = re.compile(
+    r"al|bin|da|das|de|del|della|den|der|di|do|dos|du|el|la|le|ten|ter|van"
+    r"|von|y"
 )
 DEGREE_PATTERN = re.compile(
     r"\b(?:M\.?D|Ph\.?D|[MBD]\.?Sc|ScD|MPH|MBBS|MS|RN|Dr|Prof|Jr)\b\.?(?=,|;|$)"
@@ -47,8 +48,8 @@ def parse_name(text: str) -> str | None:
     if not 2 <= len(words) <= MAX_NAME_WORD_COUNT or max(map(len, words)) < 2:
         return None
     for word in words:
-        is_common_word = word.lower() in NON_NAME_WORDS and word not in ("A", "An", "Ai", "To")
-        if is_common_word or not (word[0].isupper() or word in NAME_PARTICLES):
+        is_cased_as_name = word[0].isupper() or NAME_PARTICLE_PATTERN.fullmatch(word)
+        if not is_cased_as_name or NON_NAME_WORD_PATTERN.fullmatch(word.lower()):
             return None
     name = " ".join(words).rstrip(".")
     return name.title() if name.isupper() else name
@@ -103,7 +104,7 @@ def list_lines_below(title: TitleCandidate) -> list[tuple[Block, Line]]:
 def has_attached_letters(names: list[str], page: Page) -> bool:
     """Detects superscript letters that the text layer joins to each name, as in "Gaoa, Xiongb"."""
     has_lettered_affiliation = any(
-        re.match(r"a ?[A-Z]", line.text) and AFFILIATION_PATTERN.search(line.text)
+        re.match(r"a ?[A-Z]", line.text) and AFFILIATION_PATTERN.search(line.text[1:])
         for block in page.blocks
         for line in block.lines
     )

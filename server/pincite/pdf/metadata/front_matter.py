@@ -4,7 +4,7 @@ import re
 from collections.abc import Mapping
 from itertools import takewhile
 
-from pincite.pdf.headings import REFERENCE_NAMES, BodyStyle, is_standard_heading
+from pincite.pdf.headings import REFERENCE_NAMES, BodyStyle, is_standard_heading, parse_heading
 from pincite.pdf.layout import Block, Page, ends_sentence
 from pincite.pdf.margins import find_margin_blocks
 from pincite.pdf.metadata.authors import AFFILIATION_PATTERN, choose_authors, find_authors
@@ -20,7 +20,8 @@ MAX_NOTE_LENGTH = 600
 MIN_ABSTRACT_LENGTH = 200
 NOTICE_PATTERN = re.compile(
     r"^\W{0,3}(?:key ?words?|index terms|ccs concepts|acm reference|citation|editor|e-?mail"
-    r"|correspond\w+|received|accepted|published|submitted|copyright|doi|to (?:cite|link))\b ?[:\d—]"
+    r"|correspond\w+|received|accepted|published|submitted|copyright|doi|to (?:cite|link))"
+    r"\b ?[:\d—]"
     r"|©|^permission to make|creative commons|all rights reserved|\w@\w+\.\w|corresponding author"
     r"|contributed equally|equal contribution|^https?://\S+$|\bdoi(?::|\.org)",
     re.IGNORECASE,
@@ -39,7 +40,9 @@ def list_blocks_before_references(pages: list[Page]) -> list[Block]:
     )
 
 
-def list_header_blocks(title: TitleCandidate, author_blocks: list[Block]) -> list[Block]:
+def list_header_blocks(
+    title: TitleCandidate, author_blocks: list[Block], body: BodyStyle
+) -> list[Block]:
     """Returns the title, the authors and the short blocks around them, up to the first text."""
     text_tops = [
         block.top
@@ -56,6 +59,10 @@ def list_header_blocks(title: TitleCandidate, author_blocks: list[Block]) -> lis
         if block.bottom < bottom
         and (AFFILIATION_PATTERN.search(block.text) or not ends_sentence(block.text))
     ]
+    last = max(others, key=lambda block: block.bottom, default=None)
+    if last and parse_heading(last, body) and not AFFILIATION_PATTERN.search(last.text):
+        is_close_to_text = bottom - last.bottom < last.font_size
+        others = [block for block in others if block is not last or not is_close_to_text]
     return [*title.blocks, *(block for block in author_blocks if not is_paragraph(block)), *others]
 
 
@@ -67,9 +74,11 @@ def is_paragraph(block: Block) -> bool:
     )
 
 
-def get_creation_year(info: Mapping[str, str]) -> int | None:
+def get_creation_year(info: Mapping[str, str], first_page: Page) -> int | None:
+    """The date of a scan's file says nothing about the paper."""
     match = re.match(r"(?:D:)?(199\d|20\d\d)", info["CreationDate"])
-    return int(match[1]) if match else None
+    is_scan = first_page.needs_ocr or first_page.has_ocr_text
+    return int(match[1]) if match and not is_scan else None
 
 
 def read_front_matter(
@@ -86,7 +95,7 @@ def read_front_matter(
         block for page in front_pages for block in find_margin_blocks(page) if block in blocks
     ]
     notes = [block for block in blocks if len(block.text) <= MAX_NOTE_LENGTH]
-    header_blocks = list_header_blocks(title, author_blocks) if title else []
+    header_blocks = list_header_blocks(title, author_blocks, body) if title else []
     notices = [block for block in notes if NOTICE_PATTERN.search(block.text)]
     margin_texts = [block.text for block in margin_blocks if not is_paragraph(block)]
     note_texts = [block.text for block in notes if block in notices or not is_paragraph(block)]
@@ -99,7 +108,7 @@ def read_front_matter(
         authors=choose_authors(printed_names, info["Author"], " ".join(b.text for b in blocks)),
         year=publication.year
         or (int(stamp["year"]) if stamp else find_year(margin_texts, note_texts))
-        or get_creation_year(info),
+        or get_creation_year(info, pages[0]),
         venue=publication.venue,
         volume=publication.volume,
         pages=publication.pages,

@@ -9,11 +9,13 @@ DOI_PATTERN = re.compile(r"\b10\.\d{4,9}/[^\s\"<>|]{3,150}")
 # How publishers introduce a paper's own DOI. A footnote or a reference starts differently.
 DOI_CUE_PATTERN = re.compile(
     r"^(?:doi\b|https?://(?:dx\.)?doi\.org|digital object identifier|citation\b|©|copyright\b)"
-    r"|(?:cite|link to) this (?:article|paper)|how to cite|cite as\b|acm isbn|acm reference",
+    r"|(?:cite|link to) this (?:article|paper)|how to cite|cite as\b|acm isbn|acm reference"
+    r"|^[^\W\d][\w .]{2,40} \d{4};\d+\S+ doi:",
     re.IGNORECASE,
 )
 # Templates ship with these, so unrelated manuscripts share them.
 PLACEHOLDER_DOI_PATTERN = re.compile(r"x{4}|n{5}|0{7}|1122445\.1122456|/123[_4]4?|\.doi$")
+DOWNLOAD_SUFFIX_PATTERN = re.compile(r"(?:/\d+/[^/]+)?\.pdf$|/(?:full|abstract|epdf|pdf)$")
 ARXIV_STAMP_PATTERN = re.compile(
     r"arXiv: ?(?P<id>\d{4}\.\d{4,5}|[a-z-]+(?:\.[A-Z]{2})?/\d{7})v\d+"
     r"(?: \[[\w.-]+\])? \d{1,2} [A-Z][a-z]{2} (?P<year>\d{4})"
@@ -30,9 +32,10 @@ def list_dois(text: str) -> list[str]:
     text = re.sub(r"(?:(?<=/)|(?<=\b10\.))\n|(?<=[.-])\n(?=[a-z\d]\S*\d\S*\s*$)", "", text)
     dois = []
     for match in DOI_PATTERN.finditer(text):
-        doi = match[0].lower().rstrip(".,;:]")
+        doi = DOWNLOAD_SUFFIX_PATTERN.sub("", match[0].lower()).rstrip(".,;:]")
         doi = doi.rstrip(").") if doi.count(")") > doi.count("(") else doi
-        if not PLACEHOLDER_DOI_PATTERN.search(doi) and not doi.endswith(".pdf"):
+        # Without a digit, it is the start of a DOI whose underscores TeX drew as rules.
+        if re.search(r"/.*\d", doi) and not PLACEHOLDER_DOI_PATTERN.search(doi):
             dois.append(doi)
     return dois
 

@@ -18,8 +18,10 @@ MIN_SCORE = 0.8
 WEIGHT_BY_WORD_COUNT = {0: 0.0, 1: 0.45, 2: 0.6, 3: 0.85}
 MASTHEAD_PATTERN = re.compile(
     r"ournal\b|^(?:proceedings|transactions|annals|bulletin|revista|university|department)\b"
-    r"|\bissn\b|www\.|https?:|@|^arxiv:|\bdoi\b|\bvol(?:\.|ume) ?\d|open access|©"
-    r"|^(?:original|research|review|regular) (?:research|article|paper)s?$|manuscript\b"
+    r"|\bissn\b|www\.|https?:|@"
+    r"|^arxiv:|\bdoi\b|\bvol(?:\.|ume) ?\d|open access|©"
+    r"|^(?:original|research|review|regular) (?:research|article|paper)s?$"
+    r"|manuscript\b|preprint series|last updated"
     r"|^(?:accepted|published|submitted|downloaded|this (?:is|article|paper))\b",
     re.IGNORECASE,
 )
@@ -77,7 +79,9 @@ def score_candidate(candidate: TitleCandidate, body: BodyStyle) -> float:
     if len(text) > MAX_TITLE_LENGTH or is_standard_heading(text):
         return 0.0
     score = block.font_size / body.font_size
-    if score < CONVINCING_SCORE and (text.endswith(".") or len(block.lines) > 3):
+    is_styled = block.lines[0].font_name != body.font_name or text.isupper() or text.istitle()
+    is_sentence = text.endswith(".") or len(block.lines) > 3
+    if score < CONVINCING_SCORE and (is_sentence or not is_styled):
         return 0.0
     # Beyond twice the body size, only logos grow further.
     score = min(score, 2 + score / 10) * WEIGHT_BY_WORD_COUNT.get(count_words(text), 1.0)
