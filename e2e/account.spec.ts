@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
 import { requestSignInCode } from './support/account';
+import { askInNewThread } from './support/asking';
 import { openTab } from './support/navigation';
 
 const getSignInForm = (page: Page) => page.getByRole('button', { name: 'Send me a code' });
@@ -41,6 +42,27 @@ test('signs in with Google', async ({ page }) => {
 
     await openTab(page, 'Account');
     await expect(page.getByText('google-user@example.org')).toBeVisible();
+});
+
+test('acceptance 9: with 0 credits a question opens the paywall and no message is sent', async ({
+    page,
+    api,
+    signIn,
+}) => {
+    const question = 'Do naps improve recall?';
+    await signIn('no_credits');
+
+    await askInNewThread(page, question);
+
+    const paywall = page.getByRole('dialog', { name: 'You’re out of credits' });
+    await paywall.getByRole('button', { name: 'Close' }).click();
+    await expect(page.getByRole('textbox', { name: 'Ask a question' })).toHaveValue(question);
+    const { items: threads } = await (await api.get('/threads')).json();
+    const messages = [];
+    for (const { id } of threads) {
+        messages.push(...(await (await api.get(`/threads/${id}/messages`)).json()).items);
+    }
+    expect(messages).toEqual([]);
 });
 
 test('acceptance 10: buying a 500-credit pack increases the balance by 500', async ({

@@ -53,6 +53,7 @@ export const createBrowserNotifications = (): Notifications => {
         },
         dismissAll: async () =>
             shownNotifications.splice(0).forEach((notification) => notification.close()),
+        takeLaunchDeepLink: () => null,
         subscribeToDeepLinks: (listener) => {
             listeners.add(listener);
             return () => void listeners.delete(listener);

@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import type { User } from '@/src/api/types';
 
 import { setStoreMode } from '../support/account';
+import { askInNewThread } from '../support/asking';
+import { chooseMenuAction, NAP_TITLE } from '../support/library';
 import { openTab } from '../support/navigation';
 import type { Scenario } from '../support/scenarios';
 
@@ -94,7 +96,6 @@ export const scenarios: Scenario[] = [
             await page.getByRole('button', { name: 'Retry' }).last().waitFor();
         },
     },
-    defineScenario('paywall', 'Upgrade', '$12'),
     definePurchaseScenario('slow', 'Waiting for the store'),
     definePurchaseScenario('refusing', 'declined'),
     {
@@ -126,6 +127,23 @@ export const scenarios: Scenario[] = [
     defineScenario('history-error', 'Credit history', 'Retry', (page) =>
         page.route('**/credit-entries', (route) => route.abort()),
     ),
+    {
+        name: 'downloads',
+        account: 'sample',
+        prepare: async ({ page }) => {
+            await chooseMenuAction(page, NAP_TITLE, 'Download');
+            await openFromAccount(page, 'Downloaded files');
+            await waitForText(page, /^1 paper/);
+        },
+    },
+    {
+        name: 'paywall-out-of-credits',
+        account: 'no_credits',
+        prepare: async ({ page }) => {
+            await askInNewThread(page, 'Do naps improve recall?');
+            await waitForText(page, '$12');
+        },
+    },
     defineScenario('downloads-empty', 'Downloaded files', 'No downloaded papers'),
     defineScenario('appearance', 'Appearance', 'Dark'),
     defineScenario('export', 'Export my library', 'Every PDF'),

@@ -60,7 +60,9 @@ export interface Notifications {
     requestPermission(): Promise<boolean>;
     show(notification: LocalNotification): Promise<void>;
     dismissAll(): Promise<void>;
-    /** Calls `listener` for each tapped notification, including one that launched the app. */
+    /** Returns the link of the notification that launched the app, once. */
+    takeLaunchDeepLink(): string | null;
+    /** Calls `listener` for each notification tapped while the app runs. */
     subscribeToDeepLinks(listener: (deepLink: string) => void): Unsubscribe;
 }
 

@@ -102,6 +102,7 @@ export const createFakeServices = () => {
             requestPermission: jest.fn().mockResolvedValue(true),
             show: jest.fn().mockResolvedValue(undefined),
             dismissAll: jest.fn().mockResolvedValue(undefined),
+            takeLaunchDeepLink: jest.fn<string | null, []>(() => null),
             subscribeToDeepLinks: deepLinks.subscribe,
             emitDeepLink: deepLinks.emit,
         },

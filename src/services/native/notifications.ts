@@ -17,6 +17,13 @@ const createAndroidChannel = async (): Promise<void> => {
     }
 };
 
+/** Clears the stored response, so that a later launch does not open the same link again. */
+const takeDeepLink = (response: ExpoNotifications.NotificationResponse | null): string | null => {
+    ExpoNotifications.clearLastNotificationResponse();
+    const deepLink = response?.notification.request.content.data?.deepLink;
+    return typeof deepLink === 'string' ? deepLink : null;
+};
+
 export const notifications: Notifications = {
     requestPermission: async () => {
         await createAndroidChannel();
@@ -36,17 +43,16 @@ export const notifications: Notifications = {
         });
     },
     dismissAll: () => ExpoNotifications.dismissAllNotificationsAsync(),
+    takeLaunchDeepLink: () => takeDeepLink(ExpoNotifications.getLastNotificationResponse()),
     subscribeToDeepLinks: (listener) => {
-        const handleResponse = (response: ExpoNotifications.NotificationResponse | null) => {
-            const deepLink = response?.notification.request.content.data?.deepLink;
-            if (typeof deepLink === 'string') {
-                ExpoNotifications.clearLastNotificationResponse();
-                listener(deepLink);
-            }
-        };
-        const subscription =
-            ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
-        handleResponse(ExpoNotifications.getLastNotificationResponse());
+        const subscription = ExpoNotifications.addNotificationResponseReceivedListener(
+            (response) => {
+                const deepLink = takeDeepLink(response);
+                if (deepLink) {
+                    listener(deepLink);
+                }
+            },
+        );
         return () => subscription.remove();
     },
 };
