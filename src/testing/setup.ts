@@ -31,3 +31,5 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
     __esModule: true,
     default: jest.fn(),
 }));
+// AnswerStreams supplies the implementation.
+jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));

@@ -1,0 +1,314 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
+import * as Haptics from 'expo-haptics';
+import React from 'react';
+import { Dimensions } from 'react-native';
+
+import { setAccount } from '@/src/stores/useAccountStore';
+import { syncEverything } from '@/src/sync/engine';
+import { flushPromises } from '@/src/testing/flushPromises';
+import {
+    buildCitation,
+    buildCollection,
+    buildDocument,
+    installInMemoryApi,
+    restartApp,
+    type InMemoryApi,
+} from '@/src/testing/inMemoryApi';
+import { AnswerStreams } from '@/src/testing/inMemoryApi/AnswerStreams';
+import { getMessageTable, getThreadTable } from '@/src/testing/inMemoryApi/routes/threads';
+import { renderWithProviders } from '@/src/testing/renderWithProviders';
+
+import ThreadView from './ThreadView';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn().mockResolvedValue(true) }));
+jest.mock('expo-haptics', () => ({
+    ...jest.requireActual('expo-haptics'),
+    impactAsync: jest.fn(),
+}));
+
+const CITATION = buildCitation({ documentId: 'nap', contextBefore: 'The groups were alike.' });
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+let api: InMemoryApi;
+let streams: AnswerStreams;
+let view: ReturnType<typeof renderWithProviders>;
+const onClose = jest.fn();
+
+const settle = (action: () => unknown) =>
+    act(async () => {
+        await action();
+        await flushPromises();
+    });
+const press = (name: string | RegExp, role = 'button') =>
+    settle(() => fireEvent.press(screen.getByRole(role, { name })));
+const getServerThread = () => getThreadTable(api.account).getAll()[0];
+
+async function ask(question = 'Do naps help?') {
+    fireEvent.changeText(screen.getByLabelText(/^Ask a/), question);
+    await press('Send');
+}
+
+async function receiveAnswer() {
+    await ask();
+    await settle(() => {
+        streams.cite(CITATION);
+        streams.write('Naps help [^1].');
+        streams.finish({ creditsUsed: 3 });
+    });
+}
+
+async function receiveClarification() {
+    await ask('Summarize it');
+    await settle(() =>
+        streams.finish({ role: 'clarify', content: 'Which paper?', options: ['Naps', 'Spindles'] }),
+    );
+}
+
+beforeEach(async () => {
+    Dimensions.set({ window: PHONE, screen: PHONE });
+    ({ api } = await installInMemoryApi());
+    streams = new AnswerStreams(api);
+    api.account.documents.save(buildDocument({ id: 'nap', title: 'Naps' }));
+    api.account.documents.save(
+        buildDocument({ id: 'spindle', title: 'Spindles', authors: ['Eva Müller'] }),
+    );
+    api.account.collections.save(buildCollection({ id: 'thesis' }));
+    await syncEverything();
+    view = renderWithProviders(<ThreadView onClose={onClose} />);
+});
+
+afterEach(async () => {
+    screen.unmount();
+    await restartApp();
+});
+
+describe('an answer', () => {
+    it('shows its text while it streams', async () => {
+        await ask();
+
+        await settle(() => streams.write('Naps help'));
+
+        expect(screen.getByText('Naps help')).toBeOnTheScreen();
+    });
+
+    it('shows its cost when it is complete', async () => {
+        await receiveAnswer();
+
+        expect(screen.getByText('3 credits')).toBeOnTheScreen();
+    });
+
+    it('opens the reader at the quote of a chip', async () => {
+        await receiveAnswer();
+
+        await press('Source 1, page 2');
+
+        expect(view.getCurrentRoute()).toMatchObject({
+            name: 'Reader',
+            params: { documentId: 'nap', page: 2, bbox: CITATION.bbox },
+        });
+    });
+
+    it('previews a quote in its context from a source card', async () => {
+        await receiveAnswer();
+
+        await press(/Okafor 2024/);
+
+        expect(screen.getByText(/The groups were alike\. Of the 84 students/)).toBeOnTheScreen();
+    });
+
+    it('is copied with its references', async () => {
+        await receiveAnswer();
+
+        await press('Copy answer');
+
+        expect(Clipboard.setStringAsync).toHaveBeenLastCalledWith(
+            'Naps help [1].\n\nReferences\n[1] Okafor 2024, A short nap improves recall, p. 2',
+        );
+    });
+
+    it('is offered to a draft with its citations', async () => {
+        await receiveAnswer();
+
+        await press('Add to draft');
+
+        expect(view.getCurrentRoute()).toEqual({
+            name: 'AddToDraft',
+            params: { markdown: 'Naps help [^1].', citations: [CITATION] },
+        });
+    });
+
+    it('is labelled when it has no citation', async () => {
+        await ask();
+
+        await settle(() => streams.finish({ content: 'No supporting source found' }));
+
+        expect(screen.getAllByText('No supporting source found')).toHaveLength(1);
+    });
+
+    it('keeps its text and gives haptic feedback on Stop', async () => {
+        await ask();
+        await settle(() => streams.write('Naps help'));
+
+        await press('Stop');
+
+        expect(screen.getByText('Naps help')).toBeOnTheScreen();
+        expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+        expect(Haptics.impactAsync).toHaveBeenCalled();
+    });
+
+    it('continues from "Connection lost – Resume"', async () => {
+        await ask();
+        api.isOffline = true;
+        await settle(() => streams.cut());
+        streams.write('Naps help');
+        api.isOffline = false;
+
+        await press('Connection lost – Resume');
+
+        expect(screen.getByText('Naps help')).toBeOnTheScreen();
+    });
+
+    it('runs again on Retry after a failure', async () => {
+        await ask();
+        await settle(() =>
+            streams.finish({ status: 'error', errorCode: 'model_timeout', creditsUsed: 0 }),
+        );
+
+        await press('Retry');
+
+        expect(streams.answer.status).toBe('streaming');
+    });
+});
+
+describe('a question', () => {
+    it('opens the paywall and stays in the composer without credits', async () => {
+        api.account.user = { ...api.account.user, creditsBalance: 0 };
+        await settle(() => setAccount(api.account.user));
+
+        await ask();
+
+        expect(view.getCurrentRoute()).toEqual({ name: 'Paywall', params: { reason: 'credits' } });
+        expect(screen.getByDisplayValue('Do naps help?')).toBeOnTheScreen();
+        expect(getMessageTable(api.account).getAll()).toEqual([]);
+    });
+
+    it('is sent on Retry after a network failure', async () => {
+        api.failNext('post', '/threads', 'network');
+        await ask();
+
+        await press('Retry');
+
+        expect(getServerThread().title).toBe('Do naps help?');
+        expect(screen.queryByDisplayValue('Do naps help?')).toBeNull();
+    });
+
+    it('is still in the composer after leaving the screen', () => {
+        fireEvent.changeText(screen.getByLabelText('Ask a question'), 'Half a thought');
+
+        view.rerender(<ThreadView key="reopened" onClose={onClose} />);
+
+        expect(screen.getByDisplayValue('Half a thought')).toBeOnTheScreen();
+    });
+
+    it('is scoped to the paper that a suggestion names', async () => {
+        await press('Summarize Okafor 2024');
+
+        expect(getServerThread().scope.documentIds).toEqual(['nap']);
+    });
+});
+
+describe('the scope', () => {
+    it('takes a paper found by its author', async () => {
+        await press(/^Whole library/);
+        await press('Choose papers');
+        fireEvent.changeText(screen.getByLabelText('Search titles and authors'), 'muller');
+        await press(/./, 'checkbox');
+        await press('Done');
+
+        await ask();
+
+        expect(getServerThread().scope).toMatchObject({
+            wholeLibrary: false,
+            documentIds: ['spindle'],
+        });
+    });
+
+    it('takes a collection and the web', async () => {
+        await press(/^Whole library/);
+        await press('Collection');
+        await press(/^Thesis/, 'radio');
+        await press('Also search the web', 'switch');
+        await press('Done');
+
+        await ask();
+
+        expect(getServerThread().scope).toMatchObject({ collectionId: 'thesis', web: true });
+    });
+
+    it('says when one of its papers is not ready', async () => {
+        api.account.documents.update('nap', { processing: 'indexing' });
+
+        await settle(syncEverything);
+
+        expect(screen.getByText(/1 paper isn’t ready yet/)).toBeOnTheScreen();
+    });
+});
+
+describe('a clarify card', () => {
+    const getReply = () =>
+        getMessageTable(api.account)
+            .getAll()
+            .find(({ position }) => position === 2);
+
+    it('sends a chosen option as its reply', async () => {
+        await receiveClarification();
+        const cardId = streams.answer.id;
+
+        await press('Spindles');
+
+        expect(getReply()).toMatchObject({ content: 'Spindles', replyTo: cardId });
+    });
+
+    it('sends free text as its reply', async () => {
+        await receiveClarification();
+
+        fireEvent.changeText(screen.getByLabelText('Something else…'), 'The newest one');
+        await press('Send reply');
+
+        expect(getReply()?.content).toBe('The newest one');
+    });
+
+    it('is cancelled by Stop', async () => {
+        await receiveClarification();
+
+        await press('Stop');
+
+        expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+        expect(screen.queryByRole('button', { name: 'Spindles' })).toBeNull();
+    });
+});
+
+describe('the thread menu', () => {
+    it('renames the thread', async () => {
+        await receiveAnswer();
+        await press('More');
+        await press('Rename');
+
+        fireEvent.changeText(screen.getByLabelText('Title'), 'Naps and recall');
+        await press('Save');
+
+        expect(screen.getByRole('heading', { name: 'Naps and recall' })).toBeOnTheScreen();
+    });
+
+    it('deletes the thread after a confirmation, and closes', async () => {
+        await receiveAnswer();
+        await press('More');
+        await press('Delete');
+
+        await press('Delete');
+
+        expect(getServerThread().deletedAt).not.toBeNull();
+        expect(onClose).toHaveBeenCalled();
+    });
+});
