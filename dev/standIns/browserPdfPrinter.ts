@@ -1,4 +1,5 @@
-import { PDFDocument } from 'pdf-lib';
+// The package's ES module build imports tslib 1 in a way that Metro cannot evaluate.
+import { PDFDocument } from 'pdf-lib/cjs';
 
 import type { PdfPrinter } from '@/src/services/types';
 

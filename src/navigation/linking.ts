@@ -16,6 +16,8 @@ export const linking: LinkingOptions<RootParamList> = {
     get prefixes() {
         return [Linking.createURL('')];
     },
+    getInitialURL: async () =>
+        getServices().notifications.takeLaunchDeepLink() ?? Linking.getInitialURL(),
     getStateFromPath: (path) => {
         const threadId = THREAD_PATH.exec(path)?.[1];
         return threadId
