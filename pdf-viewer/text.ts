@@ -1,4 +1,6 @@
 const LINE_END_HYPHEN = /([\p{L}-]*\p{L})[-\u2010\u00ad]\s*\n\s*(\p{L}+)/gu;
+/** A range or a compound with a number, such as "18–25", keeps its dash and gains no space. */
+const LINE_END_DASH = /(\S[-\u2010\u2013]) *\n\s*/g;
 
 /**
  * Joins the lines of `text` into one. A line-end hyphen is kept if it belongs to a compound:
@@ -12,6 +14,7 @@ export const joinLines = (text: string, pageText: string): string =>
                 head.includes('-') || /^\p{Lu}/u.test(tail) || pageText.includes(compound);
             return isCompound ? compound : head + tail;
         })
+        .replace(LINE_END_DASH, '$1')
         .replaceAll('\0', '')
         .replace(/\s+/g, ' ')
         .trim();
