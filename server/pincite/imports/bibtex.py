@@ -3,6 +3,7 @@
 import logging
 import re
 from collections.abc import Iterator
+from itertools import islice
 
 from bibtexparser.entrypoint import parse_string
 from bibtexparser.middlewares.names import (
@@ -19,12 +20,16 @@ from pincite.integrations.paper_indexes.types import PaperRecord
 from pincite.integrations.plain_text import normalize_text, parse_year
 
 VENUE_FIELDS = ("journal", "journaltitle", "booktitle", "school", "institution", "publisher")
+# Macros that concatenate each other grow exponentially without the last two limits.
+MAX_VALUE_LENGTH = 200_000
+MAX_MACRO_LENGTH = 1000
+MAX_CONCATENATED_PARTS = 50
 
 _ENTRY_START = re.compile(r"@(?!string|comment|preamble)\w+\s*[{(]\s*([^,\s]*)", re.IGNORECASE)
 _VALUE_DELIMITER = re.compile(r'\\.|[{}"#]')
 # Mendeley writes {\_} in a URL or DOI, and Zotero writes \_.
 _VERBATIM_ESCAPE = re.compile(r"\{\\([_%&#~$])(?:\{\})?\}|\\([_%&#~$])")
-_PDF_PATH = re.compile(r"[^:;]+\.pdf(?=[:;]|$)", re.IGNORECASE)
+
 
 # bibtexparser's warnings quote the user's file.
 logging.getLogger("bibtexparser").setLevel(logging.CRITICAL)
@@ -46,7 +51,7 @@ def parse_bibtex(text: str) -> Iterator[LibraryEntry]:
             content = content.ignore_error_block
 
         if isinstance(content, String):
-            macros[content.key.lower()] = _resolve_value(content.value, macros)
+            macros[content.key.lower()] = _resolve_value(content.value, macros)[:MAX_MACRO_LENGTH]
         elif isinstance(content, Entry):
             yield _convert_entry(content, line, macros)
         elif isinstance(content, ParsingFailedBlock) and (
@@ -93,11 +98,13 @@ def _convert_entry(entry: Entry, line: int, macros: dict[str, str]) -> LibraryEn
 
 def _resolve_value(raw_value: str, macros: dict[str, str]) -> str:
     """Join the parts of `"Proc. " # acl # {2020}`, removing delimiters and expanding macros."""
-    parts = (part.strip() for part in _split_concatenation(raw_value))
+    parts = (
+        part.strip() for part in islice(_split_concatenation(raw_value), MAX_CONCATENATED_PARTS)
+    )
     return "".join(
         part[1:-1] if part.startswith(("{", '"')) else macros.get(part.lower(), part)
         for part in parts
-    )
+    )[:MAX_VALUE_LENGTH]
 
 
 def _split_concatenation(raw_value: str) -> Iterator[str]:
@@ -129,6 +136,7 @@ def _parse_author(name: str) -> CslName:
 
 def _parse_file_names(value: str) -> list[str]:
     """Read `description:path:type;…`, where a path may have escaped Windows separators."""
-    paths = _PDF_PATH.findall(value.replace("\\\\", "/").replace(r"$\backslash$", "/"))
+    parts = re.split("[:;]", value.replace("\\\\", "/").replace(r"$\backslash$", "/"))
+    paths = [part for part in parts if part.lower().endswith(".pdf")]
     # Mendeley encodes accents in LaTeX, inside braces. Elsewhere a backslash separates directories.
     return [fold_file_name(decode_latex(path) if "{" in path else path) for path in paths]

@@ -51,8 +51,8 @@ def _decode_fragment(fragment: str) -> str:
     latex = _MATH_SCRIPT.sub(_format_math_script, fragment) if fragment[0] == "$" else fragment
     try:
         return str(_DECODER.latex_to_text(latex))
-    except (AttributeError, IndexError, KeyError, TypeError, ValueError):
-        # pylatexenc raises these for a macro without its arguments.
+    except (AttributeError, IndexError, KeyError, RecursionError, TypeError, ValueError):
+        # pylatexenc raises these for a macro without its arguments, or for deep nesting.
         return ""
 
 

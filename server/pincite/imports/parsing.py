@@ -1,6 +1,7 @@
 """Reads an exported library file."""
 
 import io
+import time
 
 from pincite.errors import InvalidInputError, TooLargeError
 from pincite.imports.bibtex import count_bibtex_entries, parse_bibtex
@@ -9,6 +10,7 @@ from pincite.imports.ris import count_ris_records, parse_ris
 
 MAX_ENTRY_COUNT = 5000
 MAX_FILE_BYTES = 30 * 1024 * 1024
+TIMEOUT_SECONDS = 45
 
 
 def parse_library_file(content: bytes) -> list[LibraryEntry]:
@@ -26,7 +28,14 @@ def parse_library_file(content: bytes) -> list[LibraryEntry]:
         raise TooLargeError(
             "import_too_many_entries", f"The file has more than {MAX_ENTRY_COUNT} entries."
         )
-    entries = list(parse_ris(text) if ris_count > bibtex_count else parse_bibtex(text))
+    deadline = time.monotonic() + TIMEOUT_SECONDS
+    entries = []
+    for entry in parse_ris(text) if ris_count > bibtex_count else parse_bibtex(text):
+        if time.monotonic() > deadline:
+            raise InvalidInputError(
+                "processing_timeout", f"Reading the file took over {TIMEOUT_SECONDS} s."
+            )
+        entries.append(entry)
     if not entries:
         raise InvalidInputError("import_no_entries", "The file has no BibTeX or RIS entries.")
     return entries

@@ -35,7 +35,7 @@ def strip_markup(markup: str) -> str:
     """Return the text of a title or abstract that may contain HTML or JATS tags."""
     text = _SCRIPT_ELEMENT.sub(
         lambda match: format_script(match[2], is_superscript=match[1].lower() == "sup"),
-        html.unescape(markup),
+        normalize_text(html.unescape(markup)),
     )
     text = _BLOCK_TAG.sub(" ", _HEADING_END_TAG.sub(": ", text))
     return normalize_text(_INLINE_TAG.sub("", text))

@@ -14,6 +14,7 @@ from pincite.integrations.paper_indexes.identifiers import (
 )
 from pincite.integrations.plain_text import normalize_text
 
+MAX_PASTED_TEXT_LENGTH = 4000
 MAX_URL_LENGTH = 2048
 DOI_RESOLVER_HOSTS = ("doi.org", "dx.doi.org", "www.doi.org")
 ARXIV_HOST_SUFFIXES = (".arxiv.org", ".ar5iv.org")
@@ -42,7 +43,7 @@ class Link:
 
 def parse_link(pasted_text: str) -> Link | None:
     """Return the first link or identifier in `pasted_text`, or None. Makes no request."""
-    text = normalize_text(_INVISIBLE.sub("", pasted_text))
+    text = normalize_text(_INVISIBLE.sub("", pasted_text[:MAX_PASTED_TEXT_LENGTH]))
     bare_text = strip_trailing_punctuation(text.lstrip("<([\"'“‘«"))
     if _SPACED_PDF_URL.fullmatch(bare_text):
         return _parse_url(bare_text)

@@ -5,8 +5,8 @@ from pydantic import Field, StringConstraints
 
 from pincite.documents.schemas import Title
 from pincite.schemas import RequestSchema, Schema
+from pincite.sources.links import MAX_PASTED_TEXT_LENGTH
 
-MAX_PASTED_TEXT_LENGTH = 4000
 MAX_QUERY_LENGTH = 400
 
 

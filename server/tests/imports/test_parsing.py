@@ -2,6 +2,7 @@ import pytest
 
 from pincite.documents.matching import fold_file_name
 from pincite.errors import ApiError
+from pincite.imports.bibtex import MAX_MACRO_LENGTH
 from pincite.imports.parsing import MAX_ENTRY_COUNT, parse_library_file
 
 RIS_RECORD = "TY  - JOUR\nTI  - Sleep\nER  - \n"
@@ -80,6 +81,14 @@ def test_bibtex_macros_are_concatenated():
     [entry] = parse_text('@string{acl = "ACL"}\n@misc{a, journal = "Proc. " # ACL # { #2}}')
 
     assert entry.record.venue == "Proc. ACL #2"
+
+
+def test_bibtex_macros_cannot_grow_exponentially():
+    macros = '@string{m = "x"}\n' + "@string{m = m # m}\n" * 64
+
+    [entry] = parse_text(macros + "@misc{a, title = m}")
+
+    assert len(entry.record.title) == MAX_MACRO_LENGTH
 
 
 def test_bibtex_entries_with_one_key_are_both_read():

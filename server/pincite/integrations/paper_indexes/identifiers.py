@@ -76,10 +76,10 @@ class PaperIdentifiers:
 def parse_doi(text: str) -> str | None:
     """Return the first DOI in `text`, in lower case."""
     match = _DOI.search(unquote(text))
-    if match is None:
+    if match is None or len(match[0]) > MAX_DOI_LENGTH:
         return None
     doi = strip_trailing_punctuation(match[0]).lower()
-    return doi if len(doi) <= MAX_DOI_LENGTH and doi.partition("/")[2] else None
+    return doi if doi.partition("/")[2] else None
 
 
 def parse_arxiv_id(text: str) -> str | None:

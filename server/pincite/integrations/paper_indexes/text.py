@@ -10,6 +10,8 @@ MAX_SEARCH_TERMS = 24
 MIN_TITLE_SIMILARITY = 0.9
 # A shorter title, such as "Introduction", is the beginning of too many others.
 MIN_MAIN_TITLE_LENGTH = 20
+# Bounds the quadratic comparison, and the length of a stored match key.
+MAX_FOLDED_TITLE_LENGTH = 400
 
 _RETRACTION_PREFIX = re.compile(r"^(?:retracted|withdrawn)(?: article)?\s*:\s*", re.IGNORECASE)
 _ABSTRACT_HEADING = re.compile(r"^(?:Abstract|ABSTRACT|Summary)(?:\s*[:.]\s*|\s+(?=[A-Z]))")
@@ -26,7 +28,7 @@ def clean_abstract(markup: str | None) -> str | None:
 def fold_title(title: str) -> str:
     """Return the letters and digits of `title`, without case, accents or a retraction label."""
     decomposed = unicodedata.normalize("NFKD", _RETRACTION_PREFIX.sub("", title)).casefold()
-    return "".join(filter(str.isalnum, decomposed))
+    return "".join(filter(str.isalnum, decomposed))[:MAX_FOLDED_TITLE_LENGTH]
 
 
 def is_same_title(first_title: str, second_title: str) -> bool:
