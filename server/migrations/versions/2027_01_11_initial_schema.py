@@ -311,7 +311,7 @@ def upgrade() -> None:
         "documents",
         ["lookup_due_at"],
         unique=False,
-        postgresql_where=sa.text("deleted_at IS NULL"),
+        postgresql_where=sa.text("lookup_due_at IS NOT NULL AND deleted_at IS NULL"),
     )
     op.create_index(
         op.f("ix_documents_original_file_key"), "documents", ["original_file_key"], unique=False
@@ -561,7 +561,7 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_documents_lookup_due_at"),
         table_name="documents",
-        postgresql_where=sa.text("deleted_at IS NULL"),
+        postgresql_where=sa.text("lookup_due_at IS NOT NULL AND deleted_at IS NULL"),
     )
     op.drop_index(op.f("ix_documents_import_id"), table_name="documents")
     op.drop_index(op.f("ix_documents_file_key"), table_name="documents")

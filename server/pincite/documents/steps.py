@@ -9,7 +9,7 @@ from collections.abc import Awaitable, Callable
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import structlog
 from sqlalchemy import func, select, update
@@ -96,42 +96,56 @@ async def wake_workers_for_pending_steps(context: Context) -> None:
 
 
 async def claim_next_document(context: Context, step: ProcessingStep) -> Document | None:
-    """Imports go last, and the user with the shortest backlog first, so bulk work delays nobody."""
-    running_import_count = (
-        select(func.count())
-        .where(Document.pending_step == step, IS_IMPORTED, Document.deleted_at.is_(None))
-        .where(~IS_CLAIMABLE)
-        .correlate(None)
-        .scalar_subquery()
-    )
-    backlogs = (
-        select(Document.user_id, IS_IMPORTED.label("is_imported"), func.count().label("size"))
+    async with context.sessions.begin() as session:
+        for user_id, is_imported in await _list_open_backlogs(session, step):
+            next_id = (
+                select(Document.id)
+                .filter_by(pending_step=step, user_id=user_id)
+                .where(IS_IMPORTED if is_imported else ~IS_IMPORTED, IS_CLAIMABLE)
+                .order_by(Document.added_at)
+                .limit(1)
+                .with_for_update(key_share=True, skip_locked=True)
+                .correlate(None)
+            )
+            claimed = await session.scalar(
+                update(Document)
+                .where(Document.id == next_id.scalar_subquery())
+                .values(claim_id=uuid4(), heartbeat_at=func.now())
+                .values(attempt_count=Document.attempt_count + 1)
+                .returning(Document)
+            )
+            if claimed:
+                return claimed
+    return None
+
+
+async def _list_open_backlogs(
+    session: AsyncSession, step: ProcessingStep
+) -> list[tuple[UUID, bool]]:
+    """Orders backlogs so that bulk work delays nobody: imports last, and the shortest first.
+
+    This is a query of its own. As a join, it becomes a quadratic nested loop right after an
+    import, when the planner's statistics do not yet know the new rows.
+    """
+    result = await session.execute(
+        select(
+            Document.user_id,
+            IS_IMPORTED.label("is_imported"),
+            func.count().label("size"),
+            func.count().filter(~IS_CLAIMABLE).label("running_count"),
+        )
         .filter_by(pending_step=step, deleted_at=None)
         .group_by(Document.user_id, "is_imported")
-        .subquery()
+        .order_by("is_imported", "size")
     )
-    next_id = (
-        select(Document.id)
-        .join(
-            backlogs,
-            (backlogs.c.user_id == Document.user_id) & (backlogs.c.is_imported == IS_IMPORTED),
-        )
-        .where(Document.pending_step == step, IS_CLAIMABLE)
-        .where(~IS_IMPORTED | (running_import_count < MAX_RUNNING_IMPORT_STEPS))
-        .order_by(IS_IMPORTED, backlogs.c.size, Document.added_at)
-        .limit(1)
-        .with_for_update(of=Document, key_share=True, skip_locked=True)
-        .correlate(None)
-    )
-    async with context.sessions.begin() as session:
-        return await session.scalar(
-            update(Document)
-            .where(Document.id == next_id.scalar_subquery())
-            .values(
-                claim_id=uuid4(), heartbeat_at=func.now(), attempt_count=Document.attempt_count + 1
-            )
-            .returning(Document)
-        )
+    backlogs = result.all()
+    running_import_count = sum(backlog.running_count for backlog in backlogs if backlog.is_imported)
+    return [
+        (backlog.user_id, backlog.is_imported)
+        for backlog in backlogs
+        if backlog.running_count < backlog.size
+        and (not backlog.is_imported or running_import_count < MAX_RUNNING_IMPORT_STEPS)
+    ]
 
 
 async def lock_claimed_document(session: AsyncSession, claimed: Document) -> tuple[User, Document]:

@@ -45,7 +45,11 @@ class Document(SyncedRecord):
         create_sync_index(),
         Index(None, "user_id", "file_sha256"),
         Index(None, "pending_step", postgresql_where=text("pending_step IS NOT NULL")),
-        Index(None, "lookup_due_at", postgresql_where=text("deleted_at IS NULL")),
+        Index(
+            None,
+            "lookup_due_at",
+            postgresql_where=text("lookup_due_at IS NOT NULL AND deleted_at IS NULL"),
+        ),
         Index(None, "import_id"),
     )
 
