@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import React from 'react';
 
 import { createCollection } from '@/src/stores/useCollectionsStore';
 import { useSessionStore } from '@/src/stores/useSessionStore';
 import type { FakeServices } from '@/src/testing/fakeServices';
 import { type InMemoryApi, installInMemoryApi } from '@/src/testing/inMemoryApi';
+import { flushUpdates, pressButton } from '@/src/testing/interactions';
 import { renderWithProviders } from '@/src/testing/renderWithProviders';
 import { useThemeStore } from '@/src/theme/useThemeStore';
 
@@ -16,12 +17,9 @@ let services: FakeServices;
 
 const renderScreen = async () => {
     const view = renderWithProviders(<AccountScreen />);
-    await act(async () => {});
+    await flushUpdates();
     return view;
 };
-/** A dialog's button comes after a row with the same name. */
-const pressButton = (name: string | RegExp) =>
-    act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!));
 
 const createPendingPurchase = async () => {
     services.billing.purchase.mockResolvedValue({

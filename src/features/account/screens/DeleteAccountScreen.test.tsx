@@ -1,16 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import React from 'react';
 
 import { setAccount } from '@/src/stores/useAccountStore';
 import { useSessionStore } from '@/src/stores/useSessionStore';
 import { installInMemoryApi } from '@/src/testing/inMemoryApi';
+import { pressButton } from '@/src/testing/interactions';
 import { renderWithProviders } from '@/src/testing/renderWithProviders';
 
 import DeleteAccountScreen from './DeleteAccountScreen';
 
 const confirmDeletion = () => {
     renderWithProviders(<DeleteAccountScreen />);
-    return act(async () => fireEvent.press(screen.getByRole('button', { name: 'Delete account' })));
+    return pressButton('Delete account');
 };
 
 test('deletes the account and signs out', async () => {

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import React from 'react';
 
 import { downloadDocuments } from '@/src/stores/useDownloadsStore';
 import { syncEverything } from '@/src/sync/engine';
 import { buildDocument, installInMemoryApi } from '@/src/testing/inMemoryApi';
+import { flushUpdates, pressButton } from '@/src/testing/interactions';
 import { renderWithProviders } from '@/src/testing/renderWithProviders';
 
 import DownloadsScreen from './DownloadsScreen';
@@ -14,11 +15,9 @@ const renderWithDownloads = async (...titles: string[]) => {
     await downloadDocuments(documents.map(({ id }) => id));
     await syncEverything();
     renderWithProviders(<DownloadsScreen />);
-    await act(async () => {});
+    await flushUpdates();
     return services.files.contents;
 };
-const pressButton = (name: string) =>
-    act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!));
 
 test('removes one download', async () => {
     const files = await renderWithDownloads('Naps', 'Spindles');

@@ -1,14 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import React from 'react';
 
 import { installInMemoryApi } from '@/src/testing/inMemoryApi';
+import { pressButton } from '@/src/testing/interactions';
 import { renderWithProviders } from '@/src/testing/renderWithProviders';
 
 import ExportLibraryScreen from './ExportLibraryScreen';
 
 const startExport = () => {
     renderWithProviders(<ExportLibraryScreen />);
-    return act(async () => fireEvent.press(screen.getByRole('button', { name: 'Export' })));
+    return pressButton('Export');
 };
 
 test('hands the downloaded archive to the share sheet', async () => {

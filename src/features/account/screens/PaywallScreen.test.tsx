@@ -7,6 +7,7 @@ import { unavailableBilling } from '@/src/services/unavailableBilling';
 import { setAccount } from '@/src/stores/useAccountStore';
 import type { FakeServices } from '@/src/testing/fakeServices';
 import { type InMemoryApi, installInMemoryApi } from '@/src/testing/inMemoryApi';
+import { flushUpdates, pressButton } from '@/src/testing/interactions';
 import { renderWithProviders } from '@/src/testing/renderWithProviders';
 
 import type { PaywallReason } from '../routes';
@@ -19,10 +20,8 @@ const renderPaywall = async (reason: PaywallReason) => {
     renderWithProviders(
         <PaywallScreen route={{ key: 'paywall', name: 'Paywall', params: { reason } }} />,
     );
-    await act(async () => {});
+    await flushUpdates();
 };
-const pressButton = (name: string) =>
-    act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 beforeEach(async () => {
     ({ api, services } = await installInMemoryApi());
@@ -63,7 +62,7 @@ test('does not offer Pro to a Pro user', async () => {
 test('buys the selected product', async () => {
     await renderPaywall('credits');
 
-    fireEvent.press(screen.getByRole('radio', { name: /^2,000 credits/ }));
+    fireEvent.press(screen.getByRole('radio', { name: '2,000 credits, $16' }));
     await pressButton('Continue');
 
     expect(screen.getByText('2,000 credits added.')).toBeOnTheScreen();

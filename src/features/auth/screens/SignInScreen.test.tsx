@@ -10,6 +10,7 @@ import {
     installInMemoryApi,
 } from '@/src/testing/inMemoryApi';
 import { SIGN_IN_CODE } from '@/src/testing/inMemoryApi/routes/account';
+import { flushUpdates, pressButton } from '@/src/testing/interactions';
 import { renderWithProviders } from '@/src/testing/renderWithProviders';
 
 import SignInScreen from './SignInScreen';
@@ -21,10 +22,8 @@ let services: FakeServices;
 
 const renderScreen = async () => {
     renderWithProviders(<SignInScreen />);
-    await act(async () => {});
+    await flushUpdates();
 };
-const pressButton = (name: string | RegExp) =>
-    act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const enterCode = (code: string) =>
     act(async () => fireEvent.changeText(screen.getByLabelText('Code'), code));
 const submitEmail = async (email = 'ada@example.org') => {
