@@ -1,5 +1,6 @@
 """Combines the pages of a PDF into its chunks, page labels and metadata."""
 
+import pickle
 from dataclasses import replace
 from pathlib import Path
 
@@ -36,6 +37,15 @@ def assemble_document(path: Path, pages: list[Page]) -> ExtractedDocument:
         thumbnail_jpeg=b"",
         ocr_pages=[page.number for page in pages if page.needs_ocr],
     )
+
+
+def read_batch(path: Path, indexes: range) -> bytes:
+    """Returns serialized pages, which the parent process passes on without decoding them."""
+    return pickle.dumps(read_pages(path, indexes))
+
+
+def assemble_batches(path: Path, batches: list[bytes]) -> ExtractedDocument:
+    return assemble_document(path, [page for batch in batches for page in pickle.loads(batch)])
 
 
 def extract_document(path: Path) -> ExtractedDocument:

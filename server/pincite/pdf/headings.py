@@ -12,7 +12,7 @@ MAX_HEADING_LENGTH = 130
 # A longer unnumbered heading that ends with a period is an emphasized sentence.
 MAX_LABEL_WORD_COUNT = 5
 # Ratios to the size of the body text.
-MIN_HEADING_SIZE = 0.87
+MIN_HEADING_SIZE = 0.82
 MIN_SMALL_CAPITALS_SIZE = 0.75
 LARGE_HEADING_SIZE = 1.15
 MIN_LETTER_SHARE = 0.7

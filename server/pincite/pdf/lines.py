@@ -1,10 +1,12 @@
 """Joins the segments of a row into a line, without line numbers and never across a gutter."""
 
+import re
 from collections import Counter
 from dataclasses import replace
 from itertools import pairwise
 
 from pincite.pdf.layout import Line, are_sizes_similar
+from pincite.pdf.words import ASCENT, DESCENT
 
 MIN_LINE_NUMBER_COUNT = 6
 MIN_PROSE_LENGTH = 28
@@ -17,6 +19,11 @@ MAX_BASELINE_SHIFT = 0.5
 MAX_FORMULA_SHIFT = 0.8
 MIN_CELL_GAP = 1.4
 MAX_INDENT = 2.5
+MAX_JUSTIFIED_GAP = 5.0
+JUSTIFIED_GAP_TOLERANCE = 0.4
+MIN_DROP_CAP_HEIGHT = 1.7
+# "A" and "I" are words of their own.
+DROP_CAP_PATTERN = re.compile("[B-HJ-Z] [a-z]+ [a-z]{2}")
 
 
 def is_prose(segment: Line) -> bool:
@@ -104,6 +111,31 @@ def continues_row(row: list[Line], segment: Line, column_lefts: list[int]) -> bo
     )
 
 
+def count_cells(segments: list[Line], font_size: float) -> int:
+    gaps = [(second.left - first.right) / font_size for first, second in pairwise(segments)]
+    is_justified = (
+        max(gaps) < min(MAX_JUSTIFIED_GAP, min(gaps) + JUSTIFIED_GAP_TOLERANCE)
+        and not any(" " in segment.text for segment in segments)
+        and any(segment.text.islower() for segment in segments[1:])
+    )
+    return 1 if is_justified else 1 + sum(gap > MIN_CELL_GAP for gap in gaps)
+
+
+def join_drop_cap(line: Line) -> Line:
+    """Joins a tall initial to its word, and keeps the line's box off the lines beside it."""
+    is_tall = line.bottom - line.top > MIN_DROP_CAP_HEIGHT * line.font_size
+    if not (is_tall and DROP_CAP_PATTERN.match(line.text)):
+        return line
+    return replace(
+        line,
+        text=line.text.replace(" ", "", 1),
+        word_lefts=[line.left, *line.word_lefts[2:]],
+        word_rights=line.word_rights[1:],
+        top=line.baseline - ASCENT * line.font_size,
+        bottom=line.baseline + DESCENT * line.font_size,
+    )
+
+
 def join_segments(segments: list[Line]) -> Line:
     if len(segments) == 1:
         return segments[0]
@@ -118,11 +150,7 @@ def join_segments(segments: list[Line]) -> Line:
         right=max(segment.right for segment in segments),
         bottom=max(segment.bottom for segment in segments),
         stream_index=segments[0].stream_index,
-        cell_count=1
-        + sum(
-            second.left - first.right > MIN_CELL_GAP * longest.font_size
-            for first, second in pairwise(segments)
-        ),
+        cell_count=count_cells(segments, longest.font_size),
     )
 
 
@@ -135,4 +163,4 @@ def build_lines(segments: list[Line]) -> list[Line]:
             rows[-1].append(segment)
         else:
             rows.append([segment])
-    return [join_segments(row) for row in rows]
+    return [join_drop_cap(join_segments(row)) for row in rows]

@@ -58,8 +58,10 @@ def classify_block(block: Block, body: BodyStyle, section_kind: ChunkKind) -> Ch
         return section_kind
     if ABSTRACT_LABEL_PATTERN.match(block.text):
         return ChunkKind.ABSTRACT
-    # Short text in another size is a table cell or a label in a figure.
-    if not is_running_text(block) and not are_sizes_similar(block.font_size, body.font_size, 1.09):
+    # Short text in another size, or of a word or two, is a table cell or a label in a figure.
+    is_label = block.text.count(" ") < 2 and not block.text[0].islower() and block.text[-1] != "."
+    is_body_size = are_sizes_similar(block.font_size, body.font_size, SAME_SIZE_RATIO)
+    if not is_running_text(block) and (is_label or not is_body_size):
         return ChunkKind.TABLE
     return section_kind
 
@@ -153,6 +155,8 @@ def continues_sentence(previous: Paragraph, paragraph: Paragraph) -> bool:
         return False
     if block.text[0].islower():
         return True
+    if previous.headings != paragraph.headings:
+        return False
     is_next_column = paragraph.page is not previous.page or block.top < above.top
     fills_last_line = above.right - above.lines[-1].right < 0.25 * (above.right - above.left)
     return is_next_column and fills_last_line and not above.text.endswith(":")
@@ -179,7 +183,7 @@ def join_paragraphs(paragraphs: list[Paragraph]) -> list[Paragraph]:
             for item in unfinished
             if are_sizes_similar(item.blocks[-1].font_size, block.font_size, SAME_SIZE_RATIO)
         ]
-        unfinished = [item for item in unfinished if all(item is not other for other in candidates)]
+        unfinished = [item for item in unfinished if item not in candidates]
         previous = next((item for item in candidates if continues_sentence(item, paragraph)), None)
         if previous and previous.page is paragraph.page and follows_in_stream(previous, block):
             previous.blocks.append(block)
@@ -210,12 +214,10 @@ def link_across_pages(paragraphs: list[Paragraph], first_part: Paragraph) -> Non
     """Moves `first_part` to the end of its page, and the last paragraph to the start of its."""
     start = next(i for i in reversed(range(len(paragraphs))) if paragraphs[i] is first_part)
     *between, second_part = paragraphs[start + 1 :]
-    if any(item.continues_on_next_page for item in between) or (
-        start > 0
-        and paragraphs[start - 1].continues_on_next_page
-        and between
-        and between[0].page is first_part.page
-    ):
+    # A part that is already linked must stay next to its other half.
+    is_remainder = start > 0 and paragraphs[start - 1].continues_on_next_page
+    would_move = any(item.page is first_part.page for item in between)
+    if (is_remainder and would_move) or any(item.continues_on_next_page for item in between):
         return
     first_part.continues_on_next_page = True
     paragraphs[start:] = [

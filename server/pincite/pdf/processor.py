@@ -9,8 +9,7 @@ from pathlib import Path
 
 from pincite.pdf import extraction, files, location, ocr, typesetting
 from pincite.pdf.errors import PdfError, PdfErrorCode
-from pincite.pdf.layout import Page
-from pincite.pdf.pages import read_pages, render_thumbnail
+from pincite.pdf.pages import render_thumbnail
 from pincite.pdf.pool import IsolatedPool, map_concurrently
 from pincite.pdf.types import Article, ExtractedDocument, TextLocation
 
@@ -19,18 +18,13 @@ PARSER_MEMORY_LIMIT_BYTES = 1024**3
 # Each batch loads the fonts again; a long batch would delay other documents.
 MIN_BATCH_PAGE_COUNT = 2
 MAX_BATCH_PAGE_COUNT = 25
-# Bounds the memory of the calling process, at about three times that of 1,000 dense pages.
-MAX_TEXT_SIZE = 30_000_000
-LINE_OVERHEAD = 50
+# Of all serialized pages, which the calling process holds. 1,000 journal pages take about 35 MB.
+MAX_LAYOUT_BYTES = 120_000_000
 OCR_TIMEOUT_SECONDS = 300
 OCR_MEMORY_LIMIT_BYTES = 2 * 1024**3
 
 # Receives the number of finished pages and the total.
 ProgressCallback = Callable[[int, int], Awaitable[None]]
-
-
-def measure_text_size(page: Page) -> int:
-    return sum(len(block.text) + LINE_OVERHEAD * len(block.lines) for block in page.blocks)
 
 
 class PdfProcessor:
@@ -66,21 +60,21 @@ class PdfProcessor:
         indexes = range(await self.count_pages(path))
         batch_size = math.ceil(len(indexes) / self._process_count)
         batch_size = min(max(batch_size, MIN_BATCH_PAGE_COUNT), MAX_BATCH_PAGE_COUNT)
-        text_size = 0
+        layout_bytes = 0
 
-        async def read_batch(start: int) -> list[Page]:
-            nonlocal text_size
-            batch = await run_function(read_pages, path, indexes[start : start + batch_size])
-            text_size += sum(map(measure_text_size, batch))
-            if text_size > MAX_TEXT_SIZE:
-                message = f"text size {text_size} exceeds {MAX_TEXT_SIZE}"
+        async def read_batch(start: int) -> bytes:
+            nonlocal layout_bytes
+            batch_indexes = indexes[start : start + batch_size]
+            batch = await run_function(extraction.read_batch, path, batch_indexes)
+            layout_bytes += len(batch)
+            if layout_bytes > MAX_LAYOUT_BYTES:
+                message = f"layout size {layout_bytes} exceeds {MAX_LAYOUT_BYTES} bytes"
                 raise PdfError(PdfErrorCode.TOO_MANY_PAGES, message)
             return batch
 
         batches = await map_concurrently(read_batch, indexes[::batch_size], self._process_count)
-        pages = [page for batch in batches for page in batch]
         document, thumbnail_jpeg = await asyncio.gather(
-            run_function(extraction.assemble_document, path, pages),
+            run_function(extraction.assemble_batches, path, batches),
             run_function(render_thumbnail, path),
         )
         return replace(document, thumbnail_jpeg=thumbnail_jpeg)

@@ -3,6 +3,7 @@ import pytest
 from tests.pdf.helpers import (
     FILLER,
     build_positioned_pdf,
+    build_stream_pdf,
     find_chunk,
     find_sentence,
     get_sentence_texts,
@@ -126,3 +127,11 @@ def test_page_labels_come_from_printed_numbers(extract_typst):
 
 def test_chunk_has_its_physical_page(extract_typst):
     assert find_chunk(extract_typst(THREE_PAGES), "Second.").page == 2
+
+
+def test_drop_cap_is_joined_to_its_word(extract_pdf):
+    operators = (
+        b"BT /F1 24 Tf 60 689 Td (W) Tj ET BT /F1 10 Tf 84 700 Td (ater is essential.) Tj ET"
+    )
+
+    assert get_texts(extract_pdf(build_stream_pdf(operators))) == ["Water is essential."]

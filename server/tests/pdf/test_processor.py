@@ -53,9 +53,9 @@ async def test_huge_page_is_extracted(processor, write_pdf):
 
 
 async def test_excessive_text_is_refused(processor, write_pdf, monkeypatch):
-    monkeypatch.setattr(processor_module, "MAX_TEXT_SIZE", 100)
+    monkeypatch.setattr(processor_module, "MAX_LAYOUT_BYTES", 100)
 
-    with pytest.raises(PdfError, match="text size"):
+    with pytest.raises(PdfError, match="layout size"):
         await processor.extract_document(write_pdf(build_pdf([FILLER])))
 
 

@@ -76,3 +76,22 @@ def test_numbered_reference_list_without_a_heading(extract_typst):
     document = extract_typst(f"{FILLER}\n\n#set enum(spacing: 1.5em)\n{entries}")
 
     assert find_chunk(document, "part 0").kind == ChunkKind.REFERENCE
+
+
+def test_loosely_justified_text_is_not_a_table(extract_typst):
+    document = extract_typst(
+        "#box(width: 5cm)[Sleep is good #linebreak(justify: true) for our memory "
+        "#linebreak(justify: true) at any age.]"
+    )
+
+    assert [chunk.kind for chunk in document.chunks] == [ChunkKind.BODY]
+
+
+def test_repository_cover_page_is_front_matter(extract_typst):
+    title = "#text(18pt)[Naps Improve Recall in Adults]"
+
+    document = extract_typst(
+        f"{title}\n\nYou may print one copy.\n#pagebreak()\n{title}\n\nMei Tanaka\n\n{FILLER}"
+    )
+
+    assert find_chunk(document, "print one copy").kind == ChunkKind.FRONT_MATTER

@@ -4,13 +4,20 @@ import re
 from collections.abc import Mapping
 from itertools import takewhile
 
+from pincite.pdf.blocks import ABSTRACT_LABEL_PATTERN
 from pincite.pdf.headings import REFERENCE_NAMES, BodyStyle, is_standard_heading, parse_heading
 from pincite.pdf.layout import Block, Page, ends_sentence
 from pincite.pdf.margins import find_margin_blocks
 from pincite.pdf.metadata.authors import AFFILIATION_PATTERN, choose_authors, find_authors
 from pincite.pdf.metadata.identifiers import find_arxiv_stamp, find_doi
 from pincite.pdf.metadata.publication import find_publication, find_year
-from pincite.pdf.metadata.title import MAX_TITLE_LENGTH, TitleCandidate, choose_title, find_title
+from pincite.pdf.metadata.title import (
+    MAX_TITLE_LENGTH,
+    TitleCandidate,
+    choose_title,
+    find_repeated_title,
+    find_title,
+)
 from pincite.pdf.normalization import fold_text, normalize_word
 from pincite.pdf.types import PaperMetadata
 
@@ -19,13 +26,15 @@ FRONT_PAGE_COUNT = 2
 MAX_NOTE_LENGTH = 600
 MIN_ABSTRACT_LENGTH = 200
 NOTICE_PATTERN = re.compile(
-    r"^\W{0,3}(?:key ?words?|index terms|ccs concepts|acm reference|citation|editor|e-?mail"
-    r"|correspond\w+|received|accepted|published|submitted|copyright|doi|to (?:cite|link))"
-    r"\b ?[:\d—]"
-    r"|©|^permission to make|creative commons|all rights reserved|\w@\w+\.\w|corresponding author"
-    r"|contributed equally|equal contribution|^https?://\S+$|\bdoi(?::|\.org)",
+    r"^\W{0,3}(?:index terms|ccs concepts|acm reference|citation|editor|e-?mail|correspond\w+"
+    r"|received|accepted|published|submitted|copyright|doi|author affiliations)\b ?[:\d—]"
+    r"|^key ?words\b|^permission to make|^https?://\S+$|(?:cite|link to) this article|©"
+    r"|creative commons|all rights reserved|corresponding author|contributed equally"
+    r"|equal contribution",
     re.IGNORECASE,
 )
+# These also occur within real paragraphs.
+ADDRESS_PATTERN = re.compile(r"\w@\w+\.\w|\bdoi(?::|\.org)", re.IGNORECASE)
 
 
 def clean_info_value(value: str) -> str:
@@ -74,6 +83,20 @@ def is_paragraph(block: Block) -> bool:
     )
 
 
+def is_notice(block: Block) -> bool:
+    has_address = ADDRESS_PATTERN.search(block.text) is not None
+    return bool(NOTICE_PATTERN.search(block.text)) or (has_address and not is_paragraph(block))
+
+
+def list_cover_blocks(page: Page) -> list[Block]:
+    """A title page with an abstract is content, unlike a repository's cover page."""
+    has_abstract = any(
+        is_standard_heading(block.text) or ABSTRACT_LABEL_PATTERN.match(block.text)
+        for block in page.blocks
+    )
+    return [] if has_abstract else page.blocks
+
+
 def get_creation_year(info: Mapping[str, str], first_page: Page) -> int | None:
     """The date of a scan's file says nothing about the paper."""
     match = re.match(r"(?:D:)?(199\d|20\d\d)", info["CreationDate"])
@@ -88,6 +111,10 @@ def read_front_matter(
     info = {key: clean_info_value(value) for key, value in raw_info.items()}
     front_pages = [page for page in pages[:FRONT_PAGE_COUNT] if not page.needs_ocr]
     title = find_title(front_pages, body, info["Title"])
+    cover_blocks = []
+    if title and (repeated_title := find_repeated_title(title, front_pages, body)):
+        cover_blocks = list_cover_blocks(title.page)
+        title = repeated_title if find_authors(repeated_title)[0] else title
     printed_names, author_blocks = find_authors(title) if title else ([], [])
 
     blocks = list_blocks_before_references(front_pages)
@@ -96,7 +123,7 @@ def read_front_matter(
     ]
     notes = [block for block in blocks if len(block.text) <= MAX_NOTE_LENGTH]
     header_blocks = list_header_blocks(title, author_blocks, body) if title else []
-    notices = [block for block in notes if NOTICE_PATTERN.search(block.text)]
+    notices = [block for block in notes if is_notice(block)]
     margin_texts = [block.text for block in margin_blocks if not is_paragraph(block)]
     note_texts = [block.text for block in notes if block in notices or not is_paragraph(block)]
     publication = find_publication([*margin_texts, info["Subject"]])
@@ -115,4 +142,4 @@ def read_front_matter(
         doi=find_doi(f"{info['Subject']} {info['Title']}", margin_blocks, notes),
         arxiv_id=stamp["id"] if stamp else None,
     )
-    return metadata, header_blocks + notices
+    return metadata, cover_blocks + header_blocks + notices

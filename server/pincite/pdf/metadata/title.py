@@ -11,7 +11,7 @@ from pincite.pdf.normalization import fold_text
 MAX_TITLE_LENGTH = 400
 # A multiple of the font size.
 MAX_TITLE_LINE_GAP = 1.3
-MIN_INFO_SIMILARITY = 0.9
+MIN_SIMILARITY = 0.9
 # A score is a font size relative to the body text, reduced for what a title rarely is.
 CONVINCING_SCORE = 1.1
 MIN_SCORE = 0.8
@@ -61,7 +61,7 @@ def list_candidates(page: Page, body: BodyStyle) -> list[TitleCandidate]:
     for block in sorted(page.blocks, key=lambda block: block.top):
         if block.turn_count:
             continue
-        is_large = block.font_size > CONVINCING_SCORE * body.font_size
+        is_large = block.font_size > CONVINCING_SCORE * body.font_size or block.text.isupper()
         group = next((item for item in groups[-4:] if continues_title(item[-1], block)), None)
         if is_large and group:
             group.append(block)
@@ -80,7 +80,7 @@ def score_candidate(candidate: TitleCandidate, body: BodyStyle) -> float:
         return 0.0
     score = block.font_size / body.font_size
     is_styled = block.lines[0].font_name != body.font_name or text.isupper() or text.istitle()
-    is_sentence = text.endswith(".") or len(block.lines) > 3
+    is_sentence = (text.endswith(".") and not text.isupper()) or len(block.lines) > 3
     if score < CONVINCING_SCORE and (is_sentence or not is_styled):
         return 0.0
     # Beyond twice the body size, only logos grow further.
@@ -94,9 +94,9 @@ def is_junk_title(info_title: str) -> bool:
     return count_words(info_title) == 0 or JUNK_INFO_PATTERN.search(info_title) is not None
 
 
-def matches_info_title(text: str, info_title: str) -> bool:
-    matcher = SequenceMatcher(None, fold_text(text), fold_text(info_title), autojunk=False)
-    return matcher.quick_ratio() >= MIN_INFO_SIMILARITY and matcher.ratio() >= MIN_INFO_SIMILARITY
+def is_similar(first: str, second: str) -> bool:
+    matcher = SequenceMatcher(None, fold_text(first), fold_text(second), autojunk=False)
+    return matcher.quick_ratio() >= MIN_SIMILARITY and matcher.ratio() >= MIN_SIMILARITY
 
 
 def find_title(pages: list[Page], body: BodyStyle, info_title: str) -> TitleCandidate | None:
@@ -106,13 +106,21 @@ def find_title(pages: list[Page], body: BodyStyle, info_title: str) -> TitleCand
     for page in pages:
         for candidate in list_candidates(page, body):
             score = score_candidate(candidate, body)
-            if score and is_info_usable and matches_info_title(candidate.text, info_title):
+            if score and is_info_usable and is_similar(candidate.text, info_title):
                 score *= 2
             if score > best_score and (page.number == 1 or score > 1.2 * CONVINCING_SCORE):
                 best_score, best = score, candidate
         if best_score >= CONVINCING_SCORE:
             break
     return best
+
+
+def find_repeated_title(
+    title: TitleCandidate, pages: list[Page], body: BodyStyle
+) -> TitleCandidate | None:
+    """Returns the title on a later page, which shows that `title` stands on a cover page."""
+    repeated = find_title([page for page in pages if page.number > title.page.number], body, "")
+    return repeated if repeated and is_similar(repeated.text, title.text) else None
 
 
 def choose_title(printed_title: str, info_title: str, pages: list[Page]) -> str | None:
@@ -130,5 +138,5 @@ def choose_title(printed_title: str, info_title: str, pages: list[Page]) -> str 
         and info in page_text
         and not MASTHEAD_PATTERN.search(info_title)
     )
-    is_confirmed = is_printed or matches_info_title(printed_title, info_title)
+    is_confirmed = is_printed or is_similar(printed_title, info_title)
     return info_title if is_confirmed else printed_title
