@@ -33,3 +33,13 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
 }));
 // AnswerStreams supplies the implementation.
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
+// FlashList recycles its cells out of order, and Swipeable's gestures need the real Reanimated.
+jest.mock('@shopify/flash-list', () => ({
+    FlashList: jest.requireActual('react-native').FlatList,
+}));
+jest.mock(
+    'react-native-gesture-handler/ReanimatedSwipeable',
+    () =>
+        ({ children }: { children: unknown }) =>
+            children,
+);
