@@ -26,8 +26,9 @@ PaperIndexName = Literal["arxiv", "crossref", "europepmc", "openalex"]
 
 
 def split_commas(value: str | list[str]) -> list[str]:
+    """Parses "a, b" as two items, and "none" as no item."""
     items = value.split(",") if isinstance(value, str) else value
-    return [item.strip() for item in items if item.strip()]
+    return [item.strip() for item in items if item.strip() not in ("", "none")]
 
 
 def validate_secret(secret: SecretStr) -> SecretStr:

@@ -2,6 +2,7 @@
 
 import asyncio
 import signal
+from contextlib import suppress
 from typing import Any
 
 import structlog
@@ -65,6 +66,8 @@ def bind_context(context: Context, job: Job) -> WorkerCoroutine:
     async def run_job(ctx: dict[Any, Any], *args: Any, **kwargs: Any) -> None:
         with structlog.contextvars.bound_contextvars(job=job.function.__name__):
             await job.function(context, *args, **kwargs)
+            if job.interval_seconds is None:
+                logger.info("job_finished")
 
     return run_job
 
@@ -106,21 +109,32 @@ def create_worker(context: Context, queue: Queue, *, is_periodic: bool = True) -
     )
 
 
+async def wait_for_redis(context: Context) -> None:
+    while True:
+        await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+        with suppress(RedisError):
+            await context.redis.ping()
+            return
+
+
 async def serve_queue(context: Context, queue: Queue, *, is_periodic: bool = True) -> None:
     """Runs jobs until cancelled. Running jobs continue while Redis is unreachable."""
-    worker = create_worker(context, queue, is_periodic=is_periodic)
+    workers: list[Worker] = []
     try:
         while True:
+            # A Redis error can leave arq's job counter wrong, so each connection gets a new Worker.
+            workers.append(create_worker(context, queue, is_periodic=is_periodic))
             try:
-                await worker.main()
+                await workers[-1].main()
             except RedisError:
                 logger.warning("redis_unavailable", queue=queue)
-                await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+                await wait_for_redis(context)
     finally:
         # PostgreSQL holds each job's state, so another worker continues an interrupted job.
-        for task in worker.job_tasks.values():
+        tasks = [task for worker in workers for task in worker.tasks.values()]
+        for task in tasks:
             task.cancel()
-        await asyncio.gather(*worker.tasks.values(), return_exceptions=True)
+        await asyncio.gather(*tasks, return_exceptions=True)
 
 
 async def run_worker(settings: Settings, services: Services, role: str) -> None:

@@ -41,12 +41,12 @@ def setting_overrides():
 @pytest.fixture
 def settings(shared_context, setting_overrides, tmp_path, monkeypatch):
     monkeypatch.setenv("DEV_ANSWER_DELAY_MS", "0")
-    return load_dev_settings(
-        database_url=shared_context.settings.database_url,
-        storage_url=(tmp_path / "storage").as_uri(),
-        pdf_process_count=2,
-        **setting_overrides,
-    )
+    defaults = {
+        "database_url": shared_context.settings.database_url,
+        "storage_url": (tmp_path / "storage").as_uri(),
+        "pdf_process_count": 2,
+    }
+    return load_dev_settings(**defaults | setting_overrides)
 
 
 @pytest.fixture
