@@ -8,6 +8,7 @@ import Button from '@/src/components/common/Button';
 import Backdrop from '@/src/components/layout/Backdrop';
 import KeyboardAvoider from '@/src/components/layout/KeyboardAvoider';
 import OverlayTitle from '@/src/components/layout/OverlayTitle';
+import { useFocusReturn } from '@/src/hooks/useFocusReturn';
 import { usePresence } from '@/src/hooks/usePresence';
 
 const BUTTON_CLASS_NAME = 'shrink grow basis-[7rem]';
@@ -36,6 +37,7 @@ const Dialog: React.FC<DialogProps> = ({
     children,
 }) => {
     const insets = useSafeAreaInsets();
+    useFocusReturn();
     const { progress } = usePresence(true);
     const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import React from 'react';
-import { Modal } from 'react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
 
 import Button from '@/src/components/common/Button';
 import Sheet from '@/src/components/layout/Sheet';
@@ -39,6 +39,17 @@ it('hides the screen behind a dialog from the screen reader', () => {
     void open(() => showConfirm(CONFIRMATION));
 
     expect(screen.queryByRole('button', { name: 'Background' })).toBeNull();
+});
+
+it('returns the focus to the button that opened a dialog', () => {
+    const currentTarget = {};
+    renderWithProviders(<Button label="Open" onPress={() => showConfirm(CONFIRMATION)} />);
+    fireEvent.press(screen.getByRole('button', { name: 'Open' }), { currentTarget });
+
+    pressButton('Cancel');
+
+    const [target] = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.lastCall ?? [];
+    expect(target).toBe(currentTarget);
 });
 
 it('keeps a prompt open with its validation error', () => {

@@ -1,6 +1,7 @@
 import React from 'react';
 import { Pressable, View } from 'react-native';
 
+import { trackPress } from '@/src/hooks/useFocusReturn';
 import type { ColorRole } from '@/src/theme/colors';
 
 import AppText from './AppText';
@@ -52,7 +53,7 @@ const Button: React.FC<ButtonProps> = ({
             aria-label={accessibilityLabel}
             aria-busy={isLoading}
             disabled={isDisabled || isLoading}
-            onPress={() => onPress()}
+            onPress={trackPress(onPress)}
             className={`items-center justify-center active:opacity-70 ${SIZES[size]} ${variantClassName} ${isDisabled ? 'opacity-40' : ''} ${className}`}
         >
             <View

@@ -1,6 +1,8 @@
 import React from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 
+import { trackPress } from '@/src/hooks/useFocusReturn';
+
 type AccessibilityActionProps = Pick<
     PressableProps,
     'accessibilityLabel' | 'accessibilityHint' | 'accessibilityActions' | 'onAccessibilityAction'
@@ -29,7 +31,7 @@ const Card: React.FC<CardProps> = ({
         <Pressable
             role="button"
             accessibilityState={{ selected: isSelected }}
-            onPress={() => onPress()}
+            onPress={trackPress(onPress)}
             className={`active:opacity-70 ${cardClassName}`}
             {...pressableProps}
         >

@@ -1,6 +1,8 @@
 import React from 'react';
 import { Pressable, View } from 'react-native';
 
+import { trackPress } from '@/src/hooks/useFocusReturn';
+
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 
@@ -29,7 +31,7 @@ const Chip: React.FC<ChipProps> = ({
             role="button"
             aria-label={accessibilityLabel}
             accessibilityState={{ selected: isSelected }}
-            onPress={() => onPress()}
+            onPress={trackPress(onPress)}
             className="min-h-11 min-w-11 max-w-full shrink justify-center py-1 active:opacity-60"
         >
             <View

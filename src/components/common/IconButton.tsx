@@ -1,6 +1,7 @@
 import React from 'react';
 import { Pressable } from 'react-native';
 
+import { trackPress } from '@/src/hooks/useFocusReturn';
 import type { ColorRole } from '@/src/theme/colors';
 
 import Icon, { type IconName } from './Icon';
@@ -28,7 +29,7 @@ const IconButton: React.FC<IconButtonProps> = ({
         role="button"
         aria-label={label}
         disabled={isDisabled}
-        onPress={() => onPress()}
+        onPress={trackPress(onPress)}
         className={`h-11 w-11 items-center justify-center rounded-full active:opacity-50 ${variant === 'filled' ? 'bg-primary' : ''} ${isDisabled ? 'opacity-40' : ''}`}
     >
         <Icon name={icon} size={size} color={color} />

@@ -1,6 +1,8 @@
 import React from 'react';
 import { Pressable, View } from 'react-native';
 
+import { trackPress } from '@/src/hooks/useFocusReturn';
+
 import AppText from './AppText';
 import Icon, { type IconName } from './Icon';
 import IconTile from './IconTile';
@@ -63,7 +65,7 @@ const ListRow: React.FC<ListRowProps> = ({
             role="button"
             accessibilityState={{ selected: isSelected }}
             aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
-            onPress={() => onPress()}
+            onPress={trackPress(onPress)}
             className={`active:opacity-60 ${ROW_CLASS_NAME}`}
         >
             {content}

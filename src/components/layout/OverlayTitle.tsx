@@ -1,7 +1,8 @@
 import React, { useEffect, useRef } from 'react';
-import { AccessibilityInfo, Platform, type Text } from 'react-native';
+import type { Text } from 'react-native';
 
 import AppText, { type TextVariant } from '@/src/components/common/AppText';
+import { moveAccessibilityFocus } from '@/src/hooks/useFocusReturn';
 
 interface OverlayTitleProps {
     title: string;
@@ -13,13 +14,7 @@ interface OverlayTitleProps {
 const OverlayTitle: React.FC<OverlayTitleProps> = ({ title, variant = 'header', className }) => {
     const titleRef = useRef<Text>(null);
 
-    useEffect(() => {
-        // Only VoiceOver and TalkBack take focus events.
-        const hasFocusEvents = Platform.OS === 'ios' || Platform.OS === 'android';
-        if (hasFocusEvents && titleRef.current) {
-            AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
-        }
-    }, []);
+    useEffect(() => moveAccessibilityFocus(titleRef.current), []);
 
     return (
         <AppText

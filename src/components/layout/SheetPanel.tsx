@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { TextVariant } from '@/src/components/common/AppText';
 import IconButton from '@/src/components/common/IconButton';
+import { useFocusReturn } from '@/src/hooks/useFocusReturn';
 
 import Backdrop from './Backdrop';
 import KeyboardAvoider from './KeyboardAvoider';
@@ -55,6 +56,7 @@ const SheetPanel: React.FC<SheetPanelProps> = ({
     const { t } = useTranslation();
     const insets = useSafeAreaInsets();
     const { height: windowHeight } = useWindowDimensions();
+    useFocusReturn();
     const dragOffset = useSharedValue(0);
     const slideStyle = useAnimatedStyle(() => ({
         transform: [{ translateY: (1 - progress.get()) * windowHeight + dragOffset.get() }],

@@ -43,8 +43,8 @@ export const threadsStrings = {
         pendingPapers_other: '{{count}} papers aren’t ready yet and won’t be searched.',
     },
     suggestions: {
-        title: 'What would you like to know?',
-        message: 'Answers quote your papers and link to the page.',
+        title: 'What’s your question?',
+        message: 'Every claim links to its page.',
         heading: 'Try asking',
         emptyTitle: 'No papers to ask yet',
         emptyMessage: 'Add a paper to your library, or turn on the web to search public papers.',

@@ -139,7 +139,7 @@ const Conversation: React.FC<ConversationProps> = ({
             <MessageList
                 ref={listRef}
                 messages={messages}
-                pendingQuestion={runningAnswerId ? undefined : pendingQuestion?.content}
+                pendingQuestion={pendingQuestion?.content}
                 renderReply={renderReply}
                 refreshControl={refreshControl}
             />

@@ -56,7 +56,8 @@ const MessageList: React.FC<MessageListProps> = ({
     const [isFarFromEnd, setIsFarFromEnd] = useState(false);
 
     const turns = groupIntoTurns(messages);
-    if (pendingQuestion !== undefined) {
+    // The accepted question reaches `messages` one render before `pendingQuestion` is cleared.
+    if (pendingQuestion !== undefined && pendingQuestion !== turns.at(-1)?.question) {
         turns.push({ question: pendingQuestion });
     }
     const [firstTurnIndex, setFirstTurnIndex] = useState(

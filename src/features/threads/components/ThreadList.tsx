@@ -1,6 +1,6 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, View } from 'react-native';
+import { FlatList, View, type ListRenderItem } from 'react-native';
 
 import type { Thread } from '@/src/api/threadTypes';
 import Banner from '@/src/components/common/Banner';
@@ -27,7 +27,8 @@ import ThreadCard from './ThreadCard';
 /** A shorter list fits on the screen, so it has no search field. */
 const MIN_SEARCHABLE_THREAD_COUNT = 8;
 
-const isFromToday = (thread: Thread) => countDaysSince(getLastActivityTime(thread)) <= 0;
+const getSection = (thread: Thread) =>
+    countDaysSince(getLastActivityTime(thread)) <= 0 ? 'today' : 'earlier';
 
 interface ThreadListProps {
     selectedId?: string;
@@ -46,14 +47,6 @@ const ThreadList: React.FC<ThreadListProps> = ({ selectedId, onOpen, onCreate })
 
     const terms = parseSearchTerms(query);
     const matches = threads.filter(({ title }) => matchesAllTerms(foldText(title), terms));
-    const sections = [
-        { key: 'today', title: t('list.today'), data: matches.filter(isFromToday) },
-        {
-            key: 'earlier',
-            title: t('list.earlier'),
-            data: matches.filter((thread) => !isFromToday(thread)),
-        },
-    ].filter(({ data }) => data.length > 0);
 
     const handleRetry = () => void syncNow().catch(showErrorToast);
 
@@ -67,6 +60,15 @@ const ThreadList: React.FC<ThreadListProps> = ({ selectedId, onOpen, onCreate })
             <SkeletonList />
         );
     };
+
+    const renderItem: ListRenderItem<Thread> = ({ item, index }) => (
+        <View className="pb-2.5">
+            {(index === 0 || getSection(item) !== getSection(matches[index - 1])) && (
+                <SectionTitle title={t(`list.${getSection(item)}`)} className="py-2.5" />
+            )}
+            <ThreadCard thread={item} isSelected={item.id === selectedId} onPress={onOpen} />
+        </View>
+    );
 
     const renderBody = () => {
         if (threads.length === 0) {
@@ -93,10 +95,9 @@ const ThreadList: React.FC<ThreadListProps> = ({ selectedId, onOpen, onCreate })
             );
         }
         return (
-            <SectionList
-                sections={sections}
+            <FlatList
+                data={matches}
                 refreshControl={refreshControl}
-                stickySectionHeadersEnabled={false}
                 keyboardShouldPersistTaps="handled"
                 keyExtractor={({ id }) => id}
                 contentContainerClassName="w-full max-w-column self-center px-4 pb-2 pt-2"
@@ -109,18 +110,7 @@ const ThreadList: React.FC<ThreadListProps> = ({ selectedId, onOpen, onCreate })
                         />
                     )
                 }
-                renderSectionHeader={({ section }) => (
-                    <SectionTitle title={section.title} className="py-2.5" />
-                )}
-                renderItem={({ item }) => (
-                    <View className="pb-2.5">
-                        <ThreadCard
-                            thread={item}
-                            isSelected={item.id === selectedId}
-                            onPress={onOpen}
-                        />
-                    </View>
-                )}
+                renderItem={renderItem}
             />
         );
     };

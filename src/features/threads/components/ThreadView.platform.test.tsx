@@ -78,10 +78,7 @@ beforeEach(async () => {
     view = renderWithProviders(<ThreadView onClose={onClose} />);
 });
 
-afterEach(async () => {
-    screen.unmount();
-    await restartApp();
-});
+afterEach(restartApp);
 
 describe('an answer', () => {
     it('shows its text while it streams', async () => {
