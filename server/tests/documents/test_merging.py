@@ -4,7 +4,6 @@ import pytest
 
 from pincite.sources.lookups import run_due_lookups
 from tests.support.api import add_document, get_json, save_record, wait_until_processed
-from tests.support.pdfs import build_pdf
 from tests.support.sources import DOI, TITLE, build_paper_pdf, finish_import, list_live_documents
 
 pytestmark = pytest.mark.usefixtures("workers")
@@ -51,7 +50,7 @@ async def test_copy_of_another_user_is_not_merged(client, other_client):
 
 async def test_merge_after_a_doi_edit_moves_the_highlights(client, context):
     original = await add_document(client, build_paper_pdf())
-    duplicate = await add_document(client, build_pdf(["Naps improve recall."], title=TITLE))
+    duplicate = await add_document(client, build_paper_pdf(doi=None))
     await save_record(
         client,
         "/highlights",

@@ -10,7 +10,6 @@ from pincite.integrations.paper_indexes.types import PaperRecord
 from pincite.models.document import Document
 from pincite.sources.lookups import RECHECK_INTERVAL, RETRY_INTERVAL, run_due_lookups
 from tests.support.api import add_document, get_json, save_record
-from tests.support.pdfs import build_pdf
 from tests.support.sources import DOI, TITLE, FailingIndex, build_paper_pdf
 
 RECORD = PaperRecord(TITLE, PaperIdentifiers(doi=DOI), ["Ada Okafor"], 2024, "Journal of Sleep")
@@ -79,7 +78,7 @@ async def test_user_edits_survive_the_lookup(client, context):
 
 
 async def test_manuscript_without_an_identifier_reaches_no_index(client, context, indexes):
-    await add_document(client, build_pdf(["Unpublished results."], title=TITLE))
+    await add_document(client, build_paper_pdf(doi=None))
 
     await run_due_lookups(context)
 
@@ -87,7 +86,7 @@ async def test_manuscript_without_an_identifier_reaches_no_index(client, context
 
 
 async def test_doi_typed_by_the_user_is_looked_up(client, context):
-    upload = await add_document(client, build_pdf(["Naps improve recall."], title=TITLE))
+    upload = await add_document(client, build_paper_pdf(doi=None))
     await save_record(client, "/documents", id=upload["id"], doi=f"https://doi.org/{DOI.upper()}")
 
     assert (await look_up_document(context, client, upload))["venue"] == RECORD.venue

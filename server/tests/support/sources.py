@@ -36,8 +36,11 @@ class ScriptedFetcher(SampleUrlFetcher):
         return await super().fetch_url(url, **limits)
 
 
-def build_paper_pdf(title=TITLE, text="Naps improve recall."):
-    return build_pdf([f"https://doi.org/{DOI}\n\n{text}"], title=title)
+def build_paper_pdf(title=TITLE, text="Naps improve recall.", doi=DOI):
+    # A title is recognized by its size against the body, so the page needs more body than title.
+    body = "Participants learned forty word pairs and were tested after a nap or a rest. " * 3
+    paragraphs = [doi and f"https://doi.org/{doi}", text, body]
+    return build_pdf(["\n\n".join(filter(None, paragraphs))], title=title)
 
 
 async def post_link(client, url, **fields):
