@@ -15,6 +15,7 @@ from pincite.threads.schemas import ProgressUpdate, TextDelta
 RETENTION_SECONDS = 15 * 60
 # Event n has the entry id `0-n`. Redis accepts only increasing ids, so once the seal is written
 # it refuses every further event, and no lock or script is needed to stop a worker.
+LAST_EVENT_ENTRY_ID = f"0-{2**64 - 1}"
 SEAL_ENTRY_ID = "1-0"
 END_ENTRY_ID = "2-0"
 
@@ -99,6 +100,11 @@ class EventLog:
             if events or after_entry_id == END_ENTRY_ID:
                 return events
         return []
+
+    async def wait_for_seal(self, timeout_seconds: float) -> bool:
+        """Returns False on timeout."""
+        timeout_ms = round(1000 * timeout_seconds)
+        return bool(await self._redis.xread({self._key: LAST_EVENT_ENTRY_ID}, block=timeout_ms))
 
     async def seal(self) -> None:
         with suppress(ResponseError):

@@ -14,7 +14,7 @@ from pincite.schemas import Schema
 from pincite.threads.event_log import EventLog, LoggedEvent
 from pincite.threads.schemas import AnswerStage, MessageResponse, ProgressUpdate
 
-READ_TIMEOUT_SECONDS = 2
+READ_TIMEOUT_SECONDS = 5
 EVENT_ID = re.compile(r"([0-9]{1,9})-([0-9]{1,9})")
 
 

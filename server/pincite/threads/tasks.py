@@ -8,6 +8,7 @@ import structlog
 from redis.exceptions import RedisError
 from sqlalchemy import delete, select
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from pincite.clock import get_current_time
 from pincite.context import Context
@@ -19,13 +20,14 @@ from pincite.models.thread import Thread, ThreadPurpose
 from pincite.models.user import User
 from pincite.threads import runs
 from pincite.threads.clarifying import Clarification
-from pincite.threads.event_log import EventLogClosedError
+from pincite.threads.event_log import EventLog, EventLogClosedError
 from pincite.threads.writer import AnswerWriter
 
-CHECKPOINT_INTERVAL_SECONDS = 1
-HEARTBEAT_TIMEOUT = timedelta(seconds=15)
+CHECKPOINT_INTERVAL_SECONDS = 5
+HEARTBEAT_TIMEOUT = timedelta(seconds=25)
 MAX_RECOVERY_BATCH_SIZE = 500
 PASSAGE_THREAD_RETENTION = timedelta(days=7)
+TRANSIENT_ERRORS = (EventLogClosedError, RedisError, OperationalError, PoolTimeoutError)
 
 logger = structlog.get_logger()
 
@@ -38,19 +40,29 @@ async def generate_answer(context: Context, message_id: UUID, generation: int) -
     key = runs.get_run_key(answer)
     writer = AnswerWriter(context, answer)
     writing = asyncio.create_task(writer.write_answer())
+    monitoring = asyncio.create_task(_checkpoint_until_stopped(context, key))
     try:
-        while not writing.done():
-            await asyncio.wait([writing], timeout=CHECKPOINT_INTERVAL_SECONDS)
-            if not writing.done() and not await runs.checkpoint_run(context, key):
-                return
+        await asyncio.wait([writing, monitoring], return_when=asyncio.FIRST_COMPLETED)
+        if not writing.done():
+            # Raises the error of a failed checkpoint.
+            monitoring.result()
+            return
     finally:
         # Cancelling closes the connection to the model server, which ends its work.
         writing.cancel()
-        await asyncio.gather(writing, return_exceptions=True)
+        monitoring.cancel()
+        await asyncio.gather(writing, monitoring, return_exceptions=True)
 
     async with runs.end_run(context, key) as run:
         if run is not None:
             await _record_outcome(run, writer, writing)
+
+
+async def _checkpoint_until_stopped(context: Context, key: runs.RunKey) -> None:
+    event_log = EventLog(context, key.user_id, key.message_id, key.generation)
+    while not await event_log.wait_for_seal(CHECKPOINT_INTERVAL_SECONDS):
+        if not await runs.checkpoint_run(context, key):
+            return
 
 
 async def _record_outcome(
@@ -58,7 +70,7 @@ async def _record_outcome(
 ) -> None:
     message, error = run.message, writing.exception()
     has_lost_events = message.event_count != writer.event_count
-    if has_lost_events or isinstance(error, EventLogClosedError | RedisError | OperationalError):
+    if has_lost_events or isinstance(error, TRANSIENT_ERRORS):
         await runs.restart_run(run)
         return
 

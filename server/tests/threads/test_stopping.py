@@ -31,9 +31,13 @@ FULL_TEXT = f"{FIRST_TEXT}It had 84 students [^2]. Naps helped [^1]."
 
 
 @pytest.fixture
-def setting_overrides(model_settings, monkeypatch):
-    monkeypatch.setattr(tasks, "CHECKPOINT_INTERVAL_SECONDS", 0.05)
+def setting_overrides(model_settings):
     return model_settings
+
+
+@pytest.fixture
+def frequent_checkpoints(monkeypatch):
+    monkeypatch.setattr(tasks, "CHECKPOINT_INTERVAL_SECONDS", 0.05)
 
 
 @pytest.fixture
@@ -124,7 +128,7 @@ async def test_parallel_resumes_start_one_run(client, stalled, model):
     assert len(model.requests) == 2
 
 
-async def test_running_answer_is_checkpointed(client, stalled):
+async def test_running_answer_is_checkpointed(client, frequent_checkpoints, stalled):
     async def get_content():
         return (await get_json(client, f"/messages/{stalled[0]}"))["content"]
 
