@@ -4,7 +4,7 @@ import type { User } from '@/src/api/types';
 
 import { setStoreMode } from '../support/account';
 import { askInNewThread } from '../support/asking';
-import { chooseMenuAction, NAP_TITLE } from '../support/library';
+import { fetchSamplePaper, uploadFiles } from '../support/library';
 import { openTab } from '../support/navigation';
 import type { Scenario } from '../support/scenarios';
 
@@ -129,9 +129,10 @@ export const scenarios: Scenario[] = [
     ),
     {
         name: 'downloads',
-        account: 'sample',
-        prepare: async ({ page }) => {
-            await chooseMenuAction(page, NAP_TITLE, 'Download');
+        account: 'empty',
+        prepare: async ({ page, api }) => {
+            // An uploaded file stays on the device as the paper's offline copy.
+            await uploadFiles(page, [await fetchSamplePaper(api, 'nap-recall')]);
             await openFromAccount(page, 'Downloaded files');
             await waitForText(page, /^1 paper/);
         },

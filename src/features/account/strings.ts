@@ -108,12 +108,13 @@ export const accountStrings = {
     deletion: {
         label: 'Delete account',
         title: 'Delete your account?',
-        message: 'This erases {{email}} on every device and on the web. It can’t be undone.',
+        message: 'This erases {{email}} on every device and on the web.',
         papers: 'Your papers and highlights',
         writing: 'Your threads and drafts',
         credits: 'Your remaining credits',
         subscription:
             'Deleting your account doesn’t cancel Pro. Cancel it in Manage subscription first.',
+        acknowledge: 'I understand that this can’t be undone',
         exportFirst: 'Export my library first',
         done: 'Your account has been deleted.',
     },

@@ -8,10 +8,11 @@ import type { ColorRole } from '@/src/theme/colors';
 interface IconListProps {
     items: { icon: IconName; text: string }[];
     color: ColorRole;
+    className?: string;
 }
 
-const IconList: React.FC<IconListProps> = ({ items, color }) => (
-    <View className="gap-2">
+const IconList: React.FC<IconListProps> = ({ items, color, className = '' }) => (
+    <View className={`gap-2 ${className}`}>
         {items.map(({ icon, text }) => (
             <View key={text} className="flex-row items-center gap-3">
                 <View className="w-6 items-center">

@@ -11,7 +11,7 @@ import { formatBytes, formatLongDate } from '@/src/i18n/format';
 
 import UsageRow from './UsageRow';
 
-const BUTTON_CLASS_NAME = 'max-w-full grow basis-[8rem]';
+const BUTTON_CLASS_NAME = 'max-w-full grow basis-[7.5rem]';
 
 interface UsageCardProps {
     user: User;

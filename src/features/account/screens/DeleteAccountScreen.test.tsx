@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import React from 'react';
 
 import { setAccount } from '@/src/stores/useAccountStore';
@@ -11,8 +11,17 @@ import DeleteAccountScreen from './DeleteAccountScreen';
 
 const confirmDeletion = () => {
     renderWithProviders(<DeleteAccountScreen />);
+    fireEvent.press(screen.getByRole('checkbox'));
     return pressButton('Delete account');
 };
+
+test('deletes nothing until the user acknowledges that it is final', async () => {
+    await installInMemoryApi();
+
+    renderWithProviders(<DeleteAccountScreen />);
+
+    expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
+});
 
 test('deletes the account and signs out', async () => {
     const { api } = await installInMemoryApi();

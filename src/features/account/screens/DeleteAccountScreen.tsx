@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import React from 'react';
+import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { requestApi } from '@/src/api/client';
 import AppText from '@/src/components/common/AppText';
 import Banner from '@/src/components/common/Banner';
 import Button from '@/src/components/common/Button';
+import ChoiceRow from '@/src/components/common/ChoiceRow';
 import RetryBanner from '@/src/components/common/RetryBanner';
 import SheetScreen from '@/src/components/layout/SheetScreen';
 import { showToast } from '@/src/components/toast/showToast';
@@ -19,6 +20,7 @@ const DeleteAccountScreen: React.FC = () => {
     const { t } = useTranslation('account');
     const navigation = useNavigation();
     const user = useAccountStore((account) => account.user);
+    const [isAcknowledged, setIsAcknowledged] = useState(false);
 
     const deletion = useAsyncAction(async () => {
         await requestApi('delete', '/account');
@@ -35,6 +37,7 @@ const DeleteAccountScreen: React.FC = () => {
             <Button
                 variant="destructive"
                 label={t('deletion.label')}
+                isDisabled={!isAcknowledged}
                 isLoading={deletion.isPending}
                 onPress={deletion.run}
             />
@@ -61,6 +64,12 @@ const DeleteAccountScreen: React.FC = () => {
                 ]}
             />
             {user.plan === 'pro' && <Banner tone="warning" message={t('deletion.subscription')} />}
+            <ChoiceRow
+                role="checkbox"
+                title={t('deletion.acknowledge')}
+                isChecked={isAcknowledged}
+                onPress={() => setIsAcknowledged(!isAcknowledged)}
+            />
         </SheetScreen>
     );
 };

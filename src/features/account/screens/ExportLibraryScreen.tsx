@@ -63,10 +63,11 @@ const ExportLibraryScreen: React.FC = () => {
             <AppText color="on-surface-variant">{t('export.message')}</AppText>
             <IconList
                 color="primary"
+                className="pb-2"
                 items={[
                     { icon: 'document-text-outline', text: t('export.papers') },
                     { icon: 'library-outline', text: t('export.references') },
-                    { icon: 'color-wand-outline', text: t('export.highlights') },
+                    { icon: 'bookmark-outline', text: t('export.highlights') },
                     { icon: 'create-outline', text: t('export.writing') },
                 ]}
             />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { toApiError } from '@/src/api/ApiError';
+import AppText from '@/src/components/common/AppText';
 import Button from '@/src/components/common/Button';
 import RetryBanner from '@/src/components/common/RetryBanner';
 import TextField from '@/src/components/common/TextField';
@@ -84,13 +85,18 @@ const CodeForm: React.FC<CodeFormProps> = ({ email, onChangeEmail }) => {
             />
             <RetryBanner error={resend.error} onRetry={resend.run} />
             <View>
-                <Button
-                    variant="text"
-                    label={canResend ? t('resend') : t('resendIn', { seconds: secondsLeft })}
-                    isDisabled={!canResend}
-                    isLoading={resend.isPending}
-                    onPress={resend.run}
-                />
+                {canResend ? (
+                    <Button
+                        variant="text"
+                        label={t('resend')}
+                        isLoading={resend.isPending}
+                        onPress={resend.run}
+                    />
+                ) : (
+                    <AppText color="on-surface-variant" className="py-3.5 text-center">
+                        {t('resendIn', { seconds: secondsLeft })}
+                    </AppText>
+                )}
                 <Button variant="text" label={t('changeEmail')} onPress={onChangeEmail} />
             </View>
         </View>

@@ -109,7 +109,7 @@ describe('code', () => {
 
     test('allows a new code after 30 seconds', async () => {
         await submitEmail();
-        expect(screen.getByRole('button', { name: /Send a new code/ })).toBeDisabled();
+        expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 
         await act(() => jest.advanceTimersByTimeAsync(30_000));
         await pressButton('Send a new code');
