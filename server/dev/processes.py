@@ -14,7 +14,10 @@ from pincite.worker import run_worker
 
 
 def configure_dev_logging() -> None:
-    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
+    structlog.configure(
+        [structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)],
+        wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING),
+    )
 
 
 def run_dev_api(settings: Settings, host: str, port: int) -> None:

@@ -28,6 +28,7 @@ def list_stand_ins(settings: Settings) -> list[str]:
     is_active_by_name = {
         "mail": not settings.smtp_host,
         "purchases": True,
+        "answer pacing": True,
         "Apple sign-in": not settings.apple_client_id,
         "Google sign-in": not settings.google_client_ids,
         "paper indexes": "paper_indexes" not in settings.model_fields_set,

@@ -5,6 +5,7 @@ import multiprocessing
 import resource
 import sys
 from collections.abc import Awaitable, Callable, Iterable
+from functools import partial
 from pathlib import Path
 from typing import ParamSpec, TypeVar
 
@@ -47,12 +48,14 @@ class IsolatedPool:
         self._crash_code = crash_code
         context = multiprocessing.get_context("forkserver")
         context.set_forkserver_preload(PRELOADED_MODULES)
-        self._pool = ProcessPool(
+        self._create_pool = partial(
+            ProcessPool,
             max_workers=process_count,
             initializer=limit_memory,
             initargs=[memory_limit_bytes],
             context=context,
         )
+        self._pool = self._create_pool()
 
     async def run_function(
         self,
@@ -61,6 +64,9 @@ class IsolatedPool:
         **kwargs: Parameters.kwargs,
     ) -> Result:
         """Calls `function` in a child. The timeout excludes time spent in the queue."""
+        # Pebble gives up on a pool whose processes were all killed from outside.
+        if not self._pool.active:
+            self._pool = self._create_pool()
         future = self._pool.schedule(function, list(args), kwargs, self._timeout_seconds)
         try:
             result: Result = await asyncio.wrap_future(future)

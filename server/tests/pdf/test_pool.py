@@ -43,6 +43,16 @@ async def test_crash_fails_only_its_own_call(create_pool):
     assert (error.code, result) == ("damaged_pdf", 1)
 
 
+async def test_pool_recovers_after_its_idle_process_is_killed(create_pool):
+    pool = create_pool()
+    os.kill(await pool.run_function(os.getpid), signal.SIGKILL)
+
+    # The call that meets the dead process may fail.
+    await asyncio.gather(pool.run_function(abs, -1), return_exceptions=True)
+
+    assert await pool.run_function(abs, -2) == 2
+
+
 async def test_hang_fails_only_its_own_call(create_pool):
     pool = create_pool(timeout_seconds=1)
 
