@@ -16,7 +16,7 @@ import {
 import { openTab } from '../support/navigation';
 import type { Scenario } from '../support/scenarios';
 
-const QUESTION = 'How many people took part?';
+const QUESTION = 'How does a nap change the recall of word pairs?';
 const LONG_QUESTION =
     'Which of these studies measured electroencephalographically confirmed slow-wave sleep, and how did they score it?';
 const MESSAGES_URL = `${API_URL}/threads/*/messages`;

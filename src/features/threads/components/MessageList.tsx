@@ -137,7 +137,7 @@ const MessageList: React.FC<MessageListProps> = ({
                 {turns.map(renderTurn).slice(firstTurnIndex)}
             </ScrollView>
             {isFarFromEnd && (
-                <View className="absolute bottom-3 self-center rounded-full border border-divider bg-surface shadow-float">
+                <View className="absolute bottom-3 right-4 rounded-full border border-divider bg-surface shadow-float">
                     <IconButton
                         icon="arrow-down"
                         label={t('thread.scrollToEnd')}
