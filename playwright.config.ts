@@ -11,7 +11,7 @@ import { findChromium } from './scripts/findChromium';
 import { requireServerPython, SERVER_DIRECTORY } from './scripts/serverPython';
 
 const EXPORT_COMMAND = 'npm run build:viewer && expo export dev --platform web';
-const SERVE_COMMAND = `expo serve dev --port ${PREVIEW_PORT}`;
+const SERVE_COMMAND = `expo serve dev/dist --port ${PREVIEW_PORT}`;
 
 export default defineConfig({
     testDir: 'e2e',

@@ -15,5 +15,5 @@ module.exports = {
     scheme,
     extra,
     platforms: ['ios', 'android', 'web'],
-    web: { output: 'single', favicon: '../assets/icon.png' },
+    web: { output: 'single' },
 };
