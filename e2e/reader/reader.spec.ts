@@ -1,7 +1,5 @@
-import type { Highlight } from '@/src/api/types';
-
 import { expect, test } from '../fixtures';
-import { listRecords, openPaper, pressButton, pressPaper } from './readerActions';
+import { openPaper, pressButton, pressPaper } from './readerActions';
 import { selectText } from './viewerActions';
 
 test.beforeEach(({ signIn }) => signIn('sample'));
@@ -11,7 +9,7 @@ test('acceptance 5: a highlight made offline in a downloaded paper syncs after r
     context,
     api,
 }) => {
-    const listHighlights = () => listRecords<Highlight>(api, '/highlights');
+    const listHighlights = async () => (await (await api.get('/highlights')).json()).items;
     await openPaper(page);
     await pressButton(page, 'More');
     await pressButton(page, 'Download for offline');

@@ -3,35 +3,30 @@ import { randomUUID } from 'node:crypto';
 import { type APIRequestContext, expect, type Frame, type Page } from '@playwright/test';
 
 import { convertBoxToQuad } from '@/pdf-viewer/geometry';
-import type { Document, Highlight } from '@/src/api/types';
+import type { Highlight } from '@/src/api/types';
 
-export const SAMPLE_TITLE = 'A 60-Minute Nap Improves Recall of Word Pairs One Week Later';
+import { fetchDocuments, getPaperButton, NAP_TITLE } from '../support/library';
 
 export const pressButton = (page: Page, name: string | RegExp) =>
     page.getByRole('button', { name, exact: true }).last().click();
 
-export const pressPaper = (page: Page, title = SAMPLE_TITLE) =>
-    page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+export const pressPaper = (page: Page) => getPaperButton(page, NAP_TITLE).click();
 
-/** Opens a paper from the library, and returns the viewer's frame once a page is drawn. */
-export async function openPaper(page: Page, title = SAMPLE_TITLE): Promise<Frame> {
-    await pressPaper(page, title);
+/** Opens the sample paper from the library, and returns the viewer's frame once a page is drawn. */
+export async function openPaper(page: Page): Promise<Frame> {
+    await pressPaper(page);
     await page.getByRole('button', { name: /go to page$/ }).waitFor();
     const iframe = await page.locator('iframe[title^="Pages of"]').elementHandle();
     return (await iframe.contentFrame())!;
 }
 
-export async function listRecords<T>(api: APIRequestContext, path: string): Promise<T[]> {
-    return ((await (await api.get(path)).json()) as { items: T[] }).items;
-}
-
 /** Highlights `text` in the sample paper, as another device would. */
-export async function addHighlight(
+export async function highlightText(
     api: APIRequestContext,
     values: Pick<Highlight, 'text' | 'color'> & { note?: string },
 ): Promise<void> {
-    const documents = await listRecords<Document>(api, '/documents');
-    const documentId = documents.find(({ title }) => title === SAMPLE_TITLE)!.id;
+    const documents = await fetchDocuments(api);
+    const documentId = documents.find(({ title }) => title === NAP_TITLE)!.id;
     const location = await api.post(`/documents/${documentId}/locate`, {
         data: { text: values.text, page: 1 },
     });

@@ -2,25 +2,20 @@ import type { APIRequestContext, Page } from '@playwright/test';
 
 import type { Document } from '@/src/api/types';
 
-import {
-    addHighlight,
-    openPaper,
-    pressButton,
-    pressPaper,
-    SAMPLE_TITLE,
-} from '../reader/readerActions';
+import { highlightText, openPaper, pressButton, pressPaper } from '../reader/readerActions';
 import { selectText } from '../reader/viewerActions';
+import { DOCUMENT_LIST_URL, NAP_TITLE } from '../support/library';
 import type { Scenario } from '../support/scenarios';
 
 const FILE_URL = '**/documents/*/file';
 
 const openHighlightedPaper = async (page: Page, api: APIRequestContext) => {
-    await addHighlight(api, {
+    await highlightText(api, {
         text: 'One week later, the nap group recalled 21% more word pairs than the rest group.',
         color: 'yellow',
         note: 'The main effect. Compare with the replication, which found a smaller one.',
     });
-    await addHighlight(api, {
+    await highlightText(api, {
         text: 'A daytime nap avoids this confound, since both groups follow the same schedule.',
         color: 'green',
     });
@@ -32,11 +27,11 @@ const openHighlightedPaper = async (page: Page, api: APIRequestContext) => {
 
 /** Changes the sample paper in every sync reply. */
 const overridePaper = (changes: Partial<Document>) => (page: Page) =>
-    page.route(/\/documents(\?|$)/, async (route) => {
+    page.route(DOCUMENT_LIST_URL, async (route) => {
         const response = await route.fetch();
         const json = (await response.json()) as { items: Document[] };
         json.items = json.items.map((item) =>
-            item.title === SAMPLE_TITLE ? { ...item, ...changes } : item,
+            item.title === NAP_TITLE ? { ...item, ...changes } : item,
         );
         await route.fulfill({ response, json });
     });

@@ -6,11 +6,14 @@ import { joinLines } from '../text';
 import { getPageNumber, getPageRect } from './pageElements';
 
 const MAX_SENTENCE_COUNT = 300;
+/** In points. */
+const MIN_HEADING_SIZE_CHANGE = 1;
 
 interface TextSegment {
     node: Text;
     /** The offset of the node's first character in the page's text. */
     start: number;
+    lineIndex: number;
 }
 
 /** The text layer of one drawn page, addressed by character offsets. */
@@ -21,12 +24,14 @@ export class PageText {
     constructor(private readonly pageElement: HTMLElement) {
         const textLayer = pageElement.querySelector('.textLayer');
         const walker = textLayer && document.createTreeWalker(textLayer);
+        let lineIndex = 0;
         for (let node = walker?.nextNode(); node; node = walker?.nextNode()) {
             if (node instanceof Text) {
-                this.segments.push({ node, start: this.text.length });
+                this.segments.push({ node, start: this.text.length, lineIndex });
                 this.text += node.data;
             } else if (node instanceof HTMLBRElement) {
                 this.text += '\n';
+                lineIndex += 1;
             }
         }
     }
@@ -47,13 +52,27 @@ export class PageText {
 
     listSentences(): Passage[] {
         const segmenter = new Intl.Segmenter(undefined, { granularity: 'sentence' });
-        // A line break would end a sentence.
-        return [...segmenter.segment(this.text.replaceAll('\n', ' '))]
+        return [...segmenter.segment(this.joinParagraphLines())]
             .slice(0, MAX_SENTENCE_COUNT)
             .flatMap(
                 ({ index, segment }) =>
                     this.getPassage(index, index + segment.trimEnd().length) ?? [],
             );
+    }
+
+    /** A line break ends a sentence, so only those at a change of font size are kept. */
+    private joinParagraphLines(): string {
+        const lines = this.text.split('\n');
+        const fontSizes = lines.map(() => 0);
+        for (const { node, lineIndex } of this.segments) {
+            fontSizes[lineIndex] = Math.max(fontSizes[lineIndex] ?? 0, getFontSize(node));
+        }
+        return lines
+            .map((line, index) => {
+                const sizeChange = Math.abs((fontSizes[index] ?? 0) - (fontSizes[index + 1] ?? 0));
+                return line + (sizeChange >= MIN_HEADING_SIZE_CHANGE ? '\n' : ' ');
+            })
+            .join('');
     }
 
     private getPassage(start: number, end: number): Passage | null {
@@ -72,11 +91,15 @@ export class PageText {
     }
 }
 
+/** Reads a number that pdf.js sets as a CSS variable on each run of text. */
+const getTextProperty = ({ parentElement }: Text, name: string): number =>
+    (parentElement && parseFloat(getComputedStyle(parentElement).getPropertyValue(name))) || 0;
+
+const getFontSize = (node: Text): number => getTextProperty(node, '--font-height');
+
 const isVerticalText = (node: Text): boolean => {
-    const element = node.parentElement;
-    const textAngle = element ? getComputedStyle(element).getPropertyValue('--rotate') : '';
-    const pageAngle = element?.closest<HTMLElement>('.textLayer')?.dataset.mainRotation;
-    const angle = (parseFloat(textAngle) || 0) + Number(pageAngle ?? 0);
+    const pageAngle = node.parentElement?.closest<HTMLElement>('.textLayer')?.dataset.mainRotation;
+    const angle = getTextProperty(node, '--rotate') + Number(pageAngle ?? 0);
     return Math.abs(Math.round(angle / 90)) % 2 === 1;
 };
 

@@ -44,7 +44,7 @@ export const usePdfViewer = ({
         () => new ViewerConnection(file, (error) => dispatch({ type: 'readErrorChanged', error })),
     );
     const { sendCommand, retryReads } = connection;
-    const isReady = state.status !== 'starting';
+    const { status } = state;
 
     useEffect(() => () => connection.stopServing(), [connection]);
 
@@ -57,11 +57,11 @@ export const usePdfViewer = ({
     }, [file.path, isOnline, retryReads]);
 
     useEffect(() => {
-        if (isReady) {
+        if (status !== 'starting') {
             const appearance = { colorScheme, isMotionReduced, linkLabel: t('link') };
             sendCommand({ type: 'setAppearance', appearance });
         }
-    }, [colorScheme, isMotionReduced, isReady, sendCommand, t]);
+    }, [colorScheme, isMotionReduced, sendCommand, status, t]);
 
     const openFile = () => {
         const position = connection.getPosition();
