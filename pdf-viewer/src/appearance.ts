@@ -12,9 +12,3 @@ export const applyAppearance = ({ colorScheme, isMotionReduced }: Appearance): v
     root.style.setProperty('--backdrop', colors[colorScheme][backdropRole]);
     root.classList.toggle('reduced-motion', isMotionReduced);
 };
-
-export const labelUntitledLinks = (pageElement: HTMLElement, label: string): void => {
-    for (const link of pageElement.querySelectorAll<HTMLElement>('.linkAnnotation > a')) {
-        link.title ||= label;
-    }
-};

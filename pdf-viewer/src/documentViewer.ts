@@ -6,7 +6,7 @@ import {
 import { EventBus, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 
 import type { Destination, Passage, ReadingPosition } from '../protocol';
-import { labelUntitledLinks } from './appearance';
+import { labelUntitledLinks, repairStructureTrees } from './accessibility';
 import { sendEvent } from './bridge';
 import { enableDoubleTapZoom, enablePinchZoom } from './gestures';
 import { BridgeLinkService, type PdfDestination, resolveLinkTarget } from './links';
@@ -148,6 +148,7 @@ export class DocumentViewer {
         enablePinchZoom(this.viewer, this.viewport);
         enableDoubleTapZoom(this.viewer, this.viewport);
         reportSelectionChanges(this.container);
+        repairStructureTrees(this.container);
         this.container.addEventListener('click', (event) => this.handleClick(event));
     }
 
