@@ -14,7 +14,7 @@ LIGATURES = "\ufb00\ufb01\ufb02\ufb03\ufb04\ufb05\ufb06\u0132\u0133"
 # it from a hyphen inside a word. One beside a digit can be a sign or a range, so it stays.
 IGNORED_TEXT = re.compile(rf"(?<=[^\W\d_])[{HYPHENS}]\s*(?=[^\W\d_])|(?<=\d)(\s+)(?=\d)|\s+")
 # Only line boxes are stored, so a cut inside a line is estimated and widened by this much.
-CUT_MARGIN_CHARACTERS = 2
+CUT_MARGIN_CHARACTERS = 3
 
 
 def find_quote(text: str, quote: str) -> tuple[int, int] | None:

@@ -47,8 +47,15 @@ class TermStatistics:
 
 
 @dataclass(frozen=True, slots=True)
+class QueryEmbedding:
+    model_name: str
+    vector: Sequence[float]
+
+
+@dataclass(frozen=True, slots=True)
 class Candidates:
     query: Query
+    embedding: QueryEmbedding | None
     sources: Sequence[LoadedSource]
     statistics: TermStatistics
 
@@ -57,7 +64,7 @@ async def find_candidates(
     corpus: Corpus,
     query: Query,
     source_keys: Sequence[str] | None = None,
-    embedding_model: str | None = None,
+    embedding: QueryEmbedding | None = None,
     per_source: bool = False,
 ) -> Candidates | None:
     """Searches `source_keys`, or all of `corpus`. Returns None without sources or terms.
@@ -70,11 +77,11 @@ async def find_candidates(
     if not sizes or not query.terms:
         return None
     postings = await corpus.find_postings(query.terms, source_keys)
-    is_reranked = embedding_model is not None and len(sizes) <= MAX_RERANKED_SOURCES
+    is_reranked = embedding is not None and len(sizes) <= MAX_RERANKED_SOURCES
     scan_limit = MAX_RERANKED_PARAGRAPHS if is_reranked else MAX_FULL_SCAN_PARAGRAPHS
     selection, statistics = _select_paragraphs(query, sizes, postings, scan_limit, per_source)
-    sources = await corpus.load_paragraphs(selection, embedding_model)
-    return Candidates(query, sources, statistics)
+    sources = await corpus.load_paragraphs(selection, embedding.model_name if embedding else None)
+    return Candidates(query, embedding, sources, statistics)
 
 
 def compute_idf(frequencies: FloatArray, total_count: int) -> FloatArray:

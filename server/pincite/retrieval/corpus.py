@@ -86,7 +86,7 @@ class MemoryCorpus:
     async def find_postings(
         self, terms: Sequence[str], source_keys: Sequence[str] | None
     ) -> list[TermPostings]:
-        keys = [key for key in self._indexes if source_keys is None or key in source_keys]
+        keys = list(self._indexes if source_keys is None else self._indexes.keys() & source_keys)
         postings = []
         for term in terms:
             matches = [key for key in keys if term in self._indexes[key].occurrences]

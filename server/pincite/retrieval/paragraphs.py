@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from itertools import accumulate
 from urllib.parse import urlsplit
 
 from pincite.pdf.types import ChunkKind, ExtractedChunk
@@ -23,18 +24,10 @@ SENTENCE_BOUNDARY = re.compile(
 
 def assign_paragraph_indexes(chunks: Sequence[ExtractedChunk]) -> list[int]:
     """Returns each chunk's paragraph. A chunk that ends a split sentence joins its start."""
-    indexes: list[int] = []
-    paragraph_count = 0
-    open_paragraphs: dict[tuple[int, ChunkKind], int] = {}
-    for chunk in chunks:
-        index = open_paragraphs.pop((chunk.page, chunk.kind), None)
-        if index is None:
-            index = paragraph_count
-            paragraph_count += 1
-        indexes.append(index)
-        if chunk.sentences and chunk.sentences[-1].continues_on_next_page:
-            open_paragraphs[chunk.page + 1, chunk.kind] = index
-    return indexes
+    ends_paragraph = [
+        not (chunk.sentences and chunk.sentences[-1].continues_on_next_page) for chunk in chunks
+    ]
+    return list(accumulate(ends_paragraph, initial=0))[:-1]
 
 
 def join_chunks(source: Source, index: int, chunks: Sequence[ExtractedChunk]) -> Paragraph:

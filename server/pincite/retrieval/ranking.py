@@ -1,20 +1,29 @@
 """The second stage of ranking: scores sentences and selects the best passages."""
 
-import json
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from itertools import islice
-from pathlib import Path
 
 import numpy as np
 
 from pincite.retrieval.candidates import Candidates, FloatArray
+from pincite.retrieval.cues import STUDY_QUESTION
 from pincite.retrieval.features import compute_features
+from pincite.retrieval.matching import RELATED_CREDIT, Matches, match_terms
 from pincite.retrieval.sentence_table import SentenceTable
-from pincite.retrieval.types import MAX_QUOTE_LENGTH, MAX_QUOTE_SENTENCES, SentenceRange
+from pincite.retrieval.types import MAX_QUOTE_LENGTH, MAX_QUOTE_SENTENCES, Paragraph, SentenceRange
+from pincite.retrieval.weights import WEIGHTS, Weights, apply_logistic, apply_weights
 
-WEIGHTS_PATH = Path(__file__).with_name("weights.json")
-WEIGHTS: Mapping[str, Mapping[str, float]] = json.loads(WEIGHTS_PATH.read_text())
+# The score of one standard deviation of cosine similarity. It is not fitted.
+EMBEDDING_WEIGHT = 1.0
+# A quote takes one more sentence only if that raises its probability by more than this share.
+ADDED_SENTENCE_COST = 0.005
+# A quote across a page break needs two citations, so a comparable one on one page is preferred.
+PAGE_BREAK_FACTOR = 0.6
+# Below this probability that the scope treats the query's subject, nothing is quoted.
+MIN_SUPPORT = 0.35
+# The credit that a mention gets for a term in its source's title.
+TITLE_CREDIT = 0.5
 
 
 @dataclass(frozen=True, slots=True)
@@ -25,58 +34,140 @@ class Ranking:
     is_supported: bool
 
 
-def rank_candidates(
-    candidates: Candidates, limit: int, query_embedding: list[float] | None = None
-) -> Ranking:
-    table = SentenceTable(candidates.sources)
-    if not table:
-        return Ranking([], is_supported=False)
-    features = compute_features(candidates, table)
-    scores = sum(weight * features[name] for name, weight in WEIGHTS["sentence"].items())
-    probabilities = np.exp(scores) / np.exp(scores).sum()
-    ranges = []
-    for start, end in islice(select_windows(table, probabilities), limit):
-        position = int(table.positions[start])
-        confidence = float(features["sentence_coverage"][start:end].max())
-        ranges.append(
-            SentenceRange(table.get_paragraph(start), position, position + end - start, confidence)
+class ScoredSentences:
+    """The probability that each candidate sentence is the evidence."""
+
+    def __init__(
+        self,
+        candidates: Candidates,
+        table: SentenceTable,
+        weights: Weights
+    ) -> None:
+        self.candidates = candidates
+        self.table = table
+        self.matches: Matches = match_terms(candidates, table)
+        self.features = compute_features(candidates, table, self.matches)
+        scores = apply_weights(weights, self.features)
+        if candidates.embedding is not None:
+            vector = candidates.embedding.vector
+            scores += EMBEDDING_WEIGHT * _compute_similarities(candidates, table, vector)
+        exponentials = np.exp(scores - scores.max())
+        self.probabilities: FloatArray = exponentials / exponentials.sum()
+
+    def select_windows(self, max_sentences: int = MAX_QUOTE_SENTENCES) -> Iterator[slice]:
+        """Yields quotable runs of rows, each with the most probability that is still uncovered."""
+        table = self.table
+        lengths = np.array([len(sentence.text) + 1.0 for sentence in table.sentences])
+        columns = np.column_stack([np.ones(len(table)), lengths, table.page_breaks, self.probabilities])
+        sums = np.cumsum([table.shift_rows(columns, offset) for offset in range(max_sentences)], 0)
+        sizes, total_lengths, page_breaks, masses = np.moveaxis(sums, 2, 0)
+        is_quotable = (sizes == np.arange(1, max_sentences + 1)[:, np.newaxis]) & (
+            (sizes == 1) | (total_lengths <= MAX_QUOTE_LENGTH + 1)
         )
-    return Ranking(ranges, ranges[0].confidence > 0.25)
+        values = masses * (1 - ADDED_SENTENCE_COST * sizes) * PAGE_BREAK_FACTOR**page_breaks
+        order = np.argsort(np.where(is_quotable, -values, np.inf), axis=None, kind="stable")
+        is_used = np.zeros(len(table), bool)
+        for flat_index in order[: is_quotable.sum()].tolist():
+            offset, start = divmod(flat_index, len(table))
+            window = slice(start, start + offset + 1)
+            if not is_used[window].any():
+                is_used[window] = True
+                yield window
+
+    def compute_support_features(self) -> dict[str, float]:
+        """Returns the evidence that the scope treats the query's subject."""
+        statistics = self.candidates.statistics
+        shares = statistics.idf / statistics.idf.sum()
+        is_present = statistics.source_term_counts.any(axis=0) | self.matches.sentence.any(axis=0)
+        log_source_count = float(np.log(len(statistics.source_keys)))
+        best_coverage = float((np.maximum(self.matches.sentence, self.matches.title) @ shares).max())
+        return {
+            "bias": 1.0,
+            "best_coverage": best_coverage,
+            "best_source_coverage": float((statistics.source_term_counts.clip(0, 1) @ shares).max()),
+            "absent_share": float(~is_present @ shares),
+            "log_term_count": float(np.log(len(shares))),
+            "log_source_count": log_source_count,
+            "x_abs_count": float((~is_present).sum()),
+            "x_abs_lib": float((statistics.source_term_counts.sum(0) < 2) @ shares) * log_source_count,
+            "x_cov_lib": best_coverage * log_source_count,
+            "x_bigram": float(self.features["shared_bigrams"].max()),
+            "x_title": float((self.matches.title @ shares).max()),
+            "x_tf": float((statistics.source_term_counts / (statistics.source_term_counts + 3) @ shares).max()),
+            "x_tf_min": float(np.log1p(statistics.source_term_counts.min(1).max())),
+            "study_question": float(bool(STUDY_QUESTION.search(self.candidates.query.text))),
+        }
+
+    def compute_confidence_features(self, window: slice) -> dict[str, float]:
+        """Returns the evidence that the rows of `window` answer the query."""
+        idf = self.candidates.statistics.idf
+        return {
+            "bias": 1.0,
+            "log_probability": float(np.log(self.probabilities[window].sum() + 1e-9)),
+            "coverage": float(self.matches.sentence[window].max(axis=0) @ idf / idf.sum()),
+        }
+
+    def build_range(self, window: slice) -> SentenceRange:
+        start = int(self.table.positions[window.start])
+        confidence = apply_logistic(WEIGHTS.confidence, self.compute_confidence_features(window))
+        paragraph = self.table.get_paragraph(window.start)
+        return SentenceRange(paragraph, start, start + window.stop - window.start, confidence)
 
 
-def rank_mentions(candidates: Candidates) -> list[SentenceRange]:
-    """Returns each source's best sentence among those that hold most of the query."""
-    table = SentenceTable(candidates.sources)
-    if not table:
+def score_sentences(candidates: Candidates | None, weights: Weights) -> ScoredSentences | None:
+    """Returns None if `candidates` has no sentence to score."""
+    if candidates is None or not (table := SentenceTable(candidates.sources)):
+        return None
+    return ScoredSentences(candidates, table, weights)
+
+
+def rank_passages(
+    candidates: Candidates | None, limit: int
+) -> Ranking:
+    """Ranks every candidate, whether or not it has a query term."""
+    scored = score_sentences(candidates, WEIGHTS.sentence)
+    if scored is None:
+        return Ranking([], is_supported=False)
+    ranges = [scored.build_range(window) for window in islice(scored.select_windows(), limit)]
+    has_match = bool(scored.matches.sentence.any() or scored.matches.heading.any())
+    support = apply_logistic(WEIGHTS.support, scored.compute_support_features())
+    return Ranking(ranges, is_supported=has_match and support >= MIN_SUPPORT)
+
+
+def rank_mentions(
+    candidates: Candidates | None, min_coverage: float
+) -> list[SentenceRange]:
+    """Ranks the single sentences that have `min_coverage` of the query."""
+    scored = score_sentences(candidates, WEIGHTS.sentence)
+    if scored is None:
         return []
-    features = compute_features(candidates, table)
-    scores = sum(weight * features[name] for name, weight in WEIGHTS["sentence"].items())
-    coverages = features["sentence_coverage"]
-    ranges: dict[int, SentenceRange] = {}
-    for row in np.argsort(-scores, kind="stable"):
-        if coverages[row] >= 0.5:
-            position = int(table.positions[row])
-            found = SentenceRange(table.get_paragraph(row), position, position + 1, coverages[row])
-            ranges.setdefault(table.source_numbers[row], found)
-    return list(ranges.values())
+    matches, idf = scored.matches, scored.candidates.statistics.idf
+    # Half by IDF and half by count, so that neither one rare word nor the common ones decide.
+    shares = (idf / idf.sum() + 1 / len(idf)) / 2
+    coverages = np.maximum(matches.sentence, TITLE_CREDIT * matches.title) @ shares
+    is_mention = (coverages >= min_coverage) & (matches.sentence > RELATED_CREDIT).any(axis=1)
+    windows = scored.select_windows(max_sentences=1)
+    return [scored.build_range(window) for window in windows if is_mention[window.start]]
 
 
-def select_windows(table: SentenceTable, probabilities: FloatArray) -> Iterator[tuple[int, int]]:
-    """Yields quotable row ranges, each holding the most probability that is still uncovered."""
-    lengths = np.array([len(sentence.text) + 1.0 for sentence in table.sentences])
-    masses = np.zeros((MAX_QUOTE_SENTENCES, len(table)))
-    masses[0] = probabilities
-    window_lengths = lengths
-    for offset in range(1, MAX_QUOTE_SENTENCES):
-        added_lengths = table.shift_rows(lengths, offset)
-        window_lengths = window_lengths + added_lengths
-        is_quotable = (added_lengths > 0) & (window_lengths <= MAX_QUOTE_LENGTH + 1)
-        extended = masses[offset - 1] + table.shift_rows(probabilities, offset)
-        masses[offset] = np.where(is_quotable, extended, -np.inf)
-    is_used = np.zeros(len(table), bool)
-    for flat_index in np.argsort(-masses, axis=None, kind="stable")[: np.isfinite(masses).sum()]:
-        offset, start = divmod(int(flat_index), len(table))
-        end = start + offset + 1
-        if not is_used[start:end].any():
-            is_used[start:end] = True
-            yield start, end
+def _compute_similarities(
+    candidates: Candidates, table: SentenceTable, query_embedding: Sequence[float]
+) -> FloatArray:
+    """Returns the standardized cosine of each row's paragraph, or 0 where it has no embedding."""
+    embeddings = {source.source.key: source.embeddings for source in candidates.sources}
+    query_vector = np.array(query_embedding)
+
+    def measure_similarity(paragraph: Paragraph) -> float:
+        vectors = embeddings[paragraph.source.key].get(paragraph.index, ())
+        cosines = [
+            np.dot(vector, query_vector) / max(float(np.linalg.norm(vector)), 1e-9)
+            for vector in vectors
+            if len(vector) == len(query_vector)
+        ]
+        return max(cosines, default=np.nan)
+
+    similarities = table.map_paragraphs(measure_similarity)
+    known = similarities[np.isfinite(similarities)]
+    if not len(known) or not known.std():
+        return np.zeros(len(table))
+    return np.nan_to_num((similarities - known.mean()) / known.std(), posinf=0, neginf=0)

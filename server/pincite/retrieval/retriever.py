@@ -8,13 +8,13 @@ import structlog
 from pincite.integrations.embeddings import Embedder, EmbeddingError
 from pincite.pdf.types import ChunkKind
 from pincite.retrieval.aspects import Aspect, rank_aspect
-from pincite.retrieval.candidates import find_candidates
+from pincite.retrieval.candidates import Candidates, QueryEmbedding, find_candidates
 from pincite.retrieval.context import pack_context
 from pincite.retrieval.corpus import CombinedCorpus, Corpus, LoadedSource, MemoryCorpus
 from pincite.retrieval.intents import classify_question
 from pincite.retrieval.paragraphs import build_web_paragraphs
 from pincite.retrieval.query import Query, parse_query
-from pincite.retrieval.ranking import Ranking, rank_candidates, rank_mentions
+from pincite.retrieval.ranking import Ranking, rank_mentions, rank_passages
 from pincite.retrieval.sentence_registry import SentenceRegistry
 from pincite.retrieval.types import (
     MAX_QUOTE_SENTENCES,
@@ -28,6 +28,9 @@ from pincite.retrieval.types import (
 
 QUERY_EMBEDDING_TIMEOUT_SECONDS = 2
 MAX_RANKED_PASSAGES = 150
+# The share of a query that a sentence needs to be a search result, or to mention a topic.
+MIN_SEARCH_COVERAGE = 0.3
+MIN_MENTION_COVERAGE = 0.55
 MAX_SUMMARIZED_SOURCES = 3
 # A longer source is read for aspects in its first and last half of this many paragraphs.
 MAX_ASPECT_PARAGRAPHS = 600
@@ -43,7 +46,6 @@ class Retriever:
         self._library = library
         self._corpus = library
         self._embedder = embedder
-        self._query_embeddings: dict[str, list[float]] = {}
         self._web_pages: dict[str, WebPage] = {}
         self._whole_sources: dict[str, list[LoadedSource]] = {}
         self._registry = SentenceRegistry()
@@ -95,32 +97,24 @@ class Retriever:
         return self._build_passages(ranking.ranges) if ranking.is_supported else []
 
     async def search_sentences(self, query: str, limit: int) -> list[Passage]:
-        return await self.search_passages(query, limit)
+        """Returns the best single sentences among those with a fair share of `query`."""
+        ranges = await self._rank_mentions(query, MIN_SEARCH_COVERAGE, None, per_source=False)
+        return self._build_passages(ranges[:limit])
+
+    async def find_mentions(
+        self, query: str, sources: Sequence[Source] = ()
+    ) -> dict[Source, Passage]:
+        """Returns the best sentence of each source that has one on `query`, best first."""
+        ranges = await self._rank_mentions(
+            query, MIN_MENTION_COVERAGE, sources or None, per_source=True
+        )
+        best_ranges: dict[Source, SentenceRange] = {}
+        for sentence_range in ranges:
+            best_ranges.setdefault(sentence_range.paragraph.source, sentence_range)
+        return {passage.source: passage for passage in self._build_passages(best_ranges.values())}
 
     async def search_sources(self, query: str, limit: int) -> list[Source]:
-        return [passage.source for passage in await self.find_mentions(query)][:limit]
-
-    async def find_mentions(self, query: str, sources: Sequence[Source] = ()) -> list[Passage]:
-        """Returns the best sentence of each source that has one on `query`, best first."""
-        candidates = await find_candidates(
-            self._corpus,
-            parse_query(query),
-            [source.key for source in sources] or None,
-            per_source=True,
-        )
-        if candidates is None:
-            return []
-        return self._build_passages(await asyncio.to_thread(rank_mentions, candidates))
-
-    async def find_statement(self, query: str, source: Source) -> Passage | None:
-        return next(iter(await self.find_mentions(query, [source])), None)
-
-    async def search_each_source(
-        self, query: str, sources: Sequence[Source], limit: int = 1
-    ) -> dict[Source, list[Passage]]:
-        return {
-            source: await self.search_passages(query, limit, sources=[source]) for source in sources
-        }
+        return list(await self.find_mentions(query))[:limit]
 
     async def search_aspect(self, source: Source, aspect: Aspect, limit: int) -> list[Passage]:
         """Returns the sentences in which `source` states `aspect`, best first."""
@@ -171,27 +165,34 @@ class Retriever:
         return rankings
 
     async def _rank(self, query: Query, limit: int, sources: Sequence[Source] | None) -> Ranking:
-        embedding = await self._embed_query(query.text)
-        candidates = await find_candidates(
-            self._corpus,
-            query,
-            source_keys=None if sources is None else [source.key for source in sources],
-            embedding_model=self._embedder.model_name if self._embedder and embedding else None,
-        )
-        if candidates is None:
-            return Ranking([], is_supported=False)
-        return await asyncio.to_thread(rank_candidates, candidates, limit, embedding)
+        candidates = await self._find_candidates(query, sources, per_source=False)
+        return await asyncio.to_thread(rank_passages, candidates, limit)
 
-    async def _embed_query(self, text: str) -> list[float] | None:
-        if self._embedder is not None and text and text not in self._query_embeddings:
-            try:
-                async with asyncio.timeout(QUERY_EMBEDDING_TIMEOUT_SECONDS):
-                    [self._query_embeddings[text]] = await self._embedder.embed_texts([text])
-            except (EmbeddingError, TimeoutError) as error:
-                logger.warning("query_embedding_failed", error=repr(error))
-                # One answer waits for a failing server only once.
-                self._embedder = None
-        return self._query_embeddings.get(text)
+    async def _rank_mentions(
+        self, query: str, min_coverage: float, sources: Sequence[Source] | None, per_source: bool
+    ) -> list[SentenceRange]:
+        candidates = await self._find_candidates(parse_query(query), sources, per_source)
+        return await asyncio.to_thread(rank_mentions, candidates, min_coverage)
+
+    async def _find_candidates(
+        self, query: Query, sources: Sequence[Source] | None, per_source: bool
+    ) -> Candidates | None:
+        source_keys = None if sources is None else [source.key for source in sources]
+        embedding = await self._embed_query(query.text)
+        return await find_candidates(self._corpus, query, source_keys, embedding, per_source)
+
+    async def _embed_query(self, text: str) -> QueryEmbedding | None:
+        if self._embedder is None or not text:
+            return None
+        try:
+            async with asyncio.timeout(QUERY_EMBEDDING_TIMEOUT_SECONDS):
+                [vector] = await self._embedder.embed_texts([text])
+        except (EmbeddingError, TimeoutError) as error:
+            logger.warning("query_embedding_failed", error=repr(error))
+            # One answer waits for a failing server only once.
+            self._embedder = None
+            return None
+        return QueryEmbedding(self._embedder.model_name, vector)
 
     async def _rank_aspect(self, source: Source, aspect: Aspect) -> list[SentenceRange]:
         for loaded in await self._load_whole_source(source):

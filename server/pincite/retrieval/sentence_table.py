@@ -40,7 +40,7 @@ class SentenceTable:
         self.sentences: list[AnalyzedText] = []
         # With the source's abbreviations expanded.
         self.term_lists: list[list[str]] = []
-        rows: list[tuple[int, int, int]] = []
+        rows: list[tuple[int, int, int, int]] = []
         for source_number, source in enumerate(sources):
             abbreviations = source.statistics.abbreviations
             for paragraph in source.paragraphs:
@@ -50,11 +50,13 @@ class SentenceTable:
                     analyzed = analyze_text(sentence.text)
                     self.sentences.append(analyzed)
                     self.term_lists.append(expand_abbreviations(analyzed.terms, abbreviations))
-                    rows.append((source_number, len(self.paragraphs), position))
+                    page_break_count = len(sentence.fragments) - 1
+                    rows.append((source_number, len(self.paragraphs), position, page_break_count))
                 self.paragraphs.append(paragraph)
-        # For each row, its index in `sources`, `paragraphs` and its own paragraph.
-        columns = np.array(rows, np.int64).reshape(-1, 3).T
-        self.source_numbers, self.paragraph_numbers, self.positions = columns
+        # The first three are each row's index in `sources`, `paragraphs` and its own paragraph.
+        columns = np.array(rows, np.int64).reshape(-1, 4).T
+        self.source_numbers, self.paragraph_numbers, self.positions, self.page_breaks = columns
+        self.term_counts = np.array([len(sentence.terms) for sentence in self.sentences], float)
 
     def __len__(self) -> int:
         return len(self.sentences)

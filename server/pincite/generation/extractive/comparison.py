@@ -54,7 +54,11 @@ async def compose_comparison(
     topics = _split_topics(task.intent.topic)
     aspects = task.intent.aspects or (() if topics else DEFAULT_ASPECTS)
     titles = [*map(_format_column_title, topics), *(aspect.capitalize() for aspect in aspects)]
-    rows = [await _find_cells(source, topics, aspects, retriever) for source in selection.sources]
+    mentions = [await retriever.find_mentions(topic, selection.sources) for topic in topics]
+    rows = [
+        await _add_aspect_cells([found.get(source) for found in mentions], source, aspects, retriever)
+        for source in selection.sources
+    ]
     if not any(cell for row in rows for cell in row):
         return []
     table: Block = [Text(f"| Paper | {' | '.join(titles)} |\n|{' --- |' * (len(titles) + 1)}")]
@@ -66,10 +70,10 @@ async def compose_comparison(
     return [table, [Text(selection.omission_note)]] if selection.omission_note else [table]
 
 
-async def _find_cells(
-    source: Source, topics: Sequence[str], aspects: Sequence[Aspect], retriever: Retriever
+async def _add_aspect_cells(
+    cells: list[Passage | None], source: Source, aspects: Sequence[Aspect], retriever: Retriever
 ) -> list[Passage | None]:
-    cells = [await retriever.find_statement(topic, source) for topic in topics]
+    """Extends `cells` with one for each of `aspects`, preferring a sentence that is not in use."""
     for aspect in aspects:
         passages = await retriever.search_aspect(source, aspect, len(cells) + 1)
         used_ids = {cell.sentence_ids for cell in cells if cell}
