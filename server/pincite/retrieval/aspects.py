@@ -11,7 +11,7 @@ from enum import StrEnum
 from pincite.pdf.types import ChunkKind
 from pincite.retrieval.corpus import LoadedSource
 from pincite.retrieval.terms import extract_terms
-from pincite.retrieval.types import Paragraph, SentenceRange
+from pincite.retrieval.types import PROSE_KINDS, Paragraph, SentenceRange
 
 
 class Aspect(StrEnum):
@@ -45,7 +45,7 @@ PEOPLE = (
 )
 PATTERNS = {
     Aspect.AIM: compile_patterns(
-        r"aims?\b|objectives?|purpose|introduction|background",
+        r"aims?\b|objectives?|purpose|introduction",
         rf"(?:{WE}|this (?:paper|study|work|article|review|survey|trial|report|thesis) )"
         r"(?:aim|ask|propos|present|introduc|investigat|examin|explor|review|describ|report|sought"
         r"|set out|stud|tests?\b|tested whether|address|summari)"
@@ -90,6 +90,8 @@ PATTERNS = {
     ),
 }
 OTHER_WORK_HEADING = re.compile(r"(?:related|previous|prior) (?:work|stud|res)|acknowledg", re.I)
+ABSTRACT_LABEL = re.compile(r"(?:Abstract:? )?([A-Z][A-Za-z ,]{2,40}:|[A-Z][A-Z ,]{2,40}(?= [A-Z]))")
+ANNOUNCEMENT = re.compile(r"\blimitations\b", re.IGNORECASE)
 CROSS_REFERENCE = re.compile(r"\b(?:table|fig(?:ure|\.)|section|appendix) \w|\[\d|et al\b", re.I)
 DISCUSSION_HEADING = re.compile(r"discussion|conclu", re.IGNORECASE)
 
@@ -100,27 +102,37 @@ ABSTRACT_WEIGHT = 1.5
 SECTION_START_WEIGHT = 0.75
 TITLE_WEIGHT = 1.5
 CROSS_REFERENCE_WEIGHT = -1.0
-# A hint or a heading alone does not reach it.
-MIN_SCORE = 2.0
+# A structured abstract's own label, as in "METHODS: We…".
+LABEL_WEIGHT = 3.0
+# No phrase or heading reaches it alone.
+MIN_SCORE = 2.25
+# "This study has several limitations." is quoted together with the sentence after it.
+MAX_ANNOUNCEMENT_LENGTH = 70
 MIN_SENTENCE_LENGTH = 30
 
 
 def rank_aspect(source: LoadedSource, aspect: Aspect) -> list[SentenceRange]:
-    """Returns the single sentences of `source` that state `aspect`, best first."""
+    """Returns the sentences of `source` that state `aspect`, best first."""
     title_terms = set(extract_terms(source.source.title))
     scored = [
         (score, paragraph, position)
         for paragraph in source.paragraphs
-        if paragraph.kind in (ChunkKind.BODY, ChunkKind.ABSTRACT)
+        if paragraph.kind in PROSE_KINDS
         and not OTHER_WORK_HEADING.search(" ".join(paragraph.headings))
         for position in range(len(paragraph.sentences))
         if (score := _score_sentence(paragraph, position, aspect, title_terms)) >= MIN_SCORE
     ]
     scored.sort(key=lambda item: -item[0])
     return [
-        SentenceRange(paragraph, position, position + 1, score / (score + MIN_SCORE))
+        SentenceRange(paragraph, position, _find_end(paragraph, position), score / (score + MIN_SCORE))
         for score, paragraph, position in scored
     ]
+
+
+def _find_end(paragraph: Paragraph, position: int) -> int:
+    text = paragraph.sentences[position].text
+    is_announcement = len(text) <= MAX_ANNOUNCEMENT_LENGTH and ANNOUNCEMENT.search(text)
+    return min(len(paragraph.sentences), position + (2 if is_announcement else 1))
 
 
 def _score_sentence(
@@ -137,13 +149,16 @@ def _score_sentence(
     if aspect == Aspect.LIMITATIONS and not has_heading:
         # Elsewhere, a limitation is usually that of earlier work.
         is_eligible = (has_statement or has_hint) and bool(DISCUSSION_HEADING.search(headings))
-        return is_eligible * (STATEMENT_WEIGHT + HINT_WEIGHT * (has_statement + has_hint - 1))
-    if not (has_statement or (aspect != Aspect.SAMPLE and (has_hint or has_heading))):
+        return is_eligible * (MIN_SCORE + HINT_WEIGHT * (has_statement + has_hint - 1))
+    label = ABSTRACT_LABEL.match(text)
+    has_label = bool(label and patterns.heading.search(label[1]))
+    if not (has_statement or (aspect != Aspect.SAMPLE and (has_hint or has_heading or has_label))):
         return 0.0
     title_share = len(title_terms.intersection(extract_terms(text))) / max(1, len(title_terms))
     return (
         STATEMENT_WEIGHT * has_statement
         + HINT_WEIGHT * has_hint
+        + LABEL_WEIGHT * has_label
         + (ABSTRACT_WEIGHT if is_abstract else HEADING_WEIGHT * has_heading)
         + SECTION_START_WEIGHT * (has_heading and paragraph.is_section_start) / (1 + position / 4)
         + TITLE_WEIGHT * title_share

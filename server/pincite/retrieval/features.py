@@ -111,9 +111,11 @@ def _compute_structure_features(candidates: Candidates, table: SentenceTable) ->
         "section_start": paragraph_start * table.map_paragraphs(lambda row: row.is_section_start),
         # A paper states the facts of its subject early, and its own work anywhere.
         "depth_for_subject_question": np.log1p(depths.clip(0)) * is_subject_question,
-        "table": table.map_paragraphs(lambda row: row.kind == ChunkKind.TABLE),
         "front_matter": table.map_paragraphs(lambda row: row.kind == ChunkKind.FRONT_MATTER),
-        **{name: _search_headings(pattern, table) for name, pattern in cues.SECTION_HEADINGS.items()},
+        **{
+            name: _search_headings(pattern, table)
+            for name, pattern in cues.SECTION_HEADINGS.items()
+        },
     }
 
 
@@ -156,7 +158,9 @@ def _find_first_uses(candidates: Candidates, table: SentenceTable, matches: Matc
                 first_indexes[row, column] = body_indexes[0]
     paragraph_indexes = table.map_paragraphs(lambda row: row.index)[:, np.newaxis]
     earlier_counts = np.cumsum(matches.exact, axis=0) - matches.exact
-    is_first_in_paragraph = earlier_counts == earlier_counts[np.arange(len(table)) - table.positions]
+    is_first_in_paragraph = (
+        earlier_counts == earlier_counts[np.arange(len(table)) - table.positions]
+    )
     is_first_paragraph = paragraph_indexes <= first_indexes[table.source_numbers]
     first_uses: FloatArray = matches.exact * is_first_in_paragraph * is_first_paragraph
     return first_uses

@@ -23,8 +23,6 @@ COPY_CHUNKS = """
                  is_section_start, sentences) FROM STDIN
 """
 COPY_POSTINGS = "COPY postings (user_id, term, document_id, occurrences) FROM STDIN"
-# The event loop gets control back after this many rows of a COPY.
-COPY_BATCH_SIZE = 2000
 
 Row = tuple[object, ...]
 
@@ -38,12 +36,15 @@ async def replace_index(
     await session.execute(
         insert(DocumentIndex).values(document_id=document.id, **asdict(index.statistics))
     )
-    await _copy_rows(session, COPY_CHUNKS, chunk_rows)
-    user_id, document_id = str(document.user_id), str(document.id)
-    posting_rows = [
-        (user_id, term, document_id, index.occurrences[term]) for term in sorted(index.occurrences)
-    ]
-    await _copy_rows(session, COPY_POSTINGS, posting_rows)
+    postings = await asyncio.to_thread(_format_postings, document.user_id, document.id, index)
+    pooled_connection = await (await session.connection()).get_raw_connection()
+    connection = cast("AsyncConnection", pooled_connection.driver_connection)
+    async with connection.cursor() as cursor:
+        async with cursor.copy(COPY_CHUNKS) as copy:
+            for row in chunk_rows:
+                await copy.write_row(row)
+        async with cursor.copy(COPY_POSTINGS) as copy:
+            await copy.write(postings)
 
 
 async def delete_index(session: AsyncSession, document_id: UUID) -> None:
@@ -73,11 +74,10 @@ def _build_index(
     return index, chunk_rows
 
 
-async def _copy_rows(session: AsyncSession, statement: str, rows: Sequence[Row]) -> None:
-    pooled_connection = await (await session.connection()).get_raw_connection()
-    connection = cast("AsyncConnection", pooled_connection.driver_connection)
-    async with connection.cursor() as cursor, cursor.copy(statement) as copy:
-        for row_number, row in enumerate(rows, 1):
-            await copy.write_row(row)
-            if row_number % COPY_BATCH_SIZE == 0:
-                await asyncio.sleep(0)
+def _format_postings(user_id: UUID, document_id: UUID, index: SourceIndex) -> str:
+    """Returns COPY text. A term has only letters and digits, so nothing needs escaping."""
+    user, document = str(user_id), str(document_id)
+    return "".join(
+        f"{user}\t{term}\t{document}\t\\\\x{packed.hex()}\n"
+        for term, packed in sorted(index.occurrences.items())
+    )

@@ -43,8 +43,9 @@ PAPERS = r"(?:papers|studies|articles|trials|sources|documents|publications|pdfs
 PAPER = r"(?:paper|study|article|trial|source|document|publication|pdf)"
 BLOCK_QUOTE = re.compile(r"^> ?(.*)$", re.MULTILINE)
 QUOTED_SPAN = re.compile(r"“(.+)”|\"(.+)\"", re.DOTALL)
+SELECTION_WORD = compile_words(r"passage|selection|quote|sentence|text")
 SUMMARY = compile_words(
-    r"summari[sz]e|(?:a|short|brief|quick) (?:summary|overview)|^summary|^overview|sum (?:\w+ )?up"
+    r"summari[sz]e|(?:(?:me|write|give|want|need) an?|short|brief|quick) (?:summary|overview)|^summary|^overview|sum (?:\w+ )?up"
     r"|tl;?dr|gist|(?:main|key) (?:points?|ideas?|takeaways?)|in a nutshell"
     rf"|(?:is|are|s) (?:it|this|that|they|(?:the|this|that|these|my) (?:{PAPER}|{PAPERS})) about"
     rf"|^(?:explain|describe|tell me about) (?:it|(?:the|this) {PAPER})"
@@ -138,4 +139,5 @@ def _split_selection(question: str) -> tuple[str, str]:
     # A quoted title names a paper, and several quoted terms are not one passage.
     is_request = SUMMARY.search(rest) or COMPARISON_WORD.search(rest) or span.count('"') % 2
     is_passage = len(span.split()) >= MIN_SELECTION_WORDS and not re.search(r'^[^“]*”|" | "', span)
-    return (span, rest) if is_passage and not is_request else ("", question)
+    is_selection = SELECTION_WORD.search(rest) or (is_passage and not is_request)
+    return (span, rest) if is_selection else ("", question)

@@ -7,7 +7,7 @@ from itertools import islice
 import numpy as np
 
 from pincite.retrieval.candidates import Candidates, FloatArray
-from pincite.retrieval.cues import STUDY_QUESTION
+from pincite.retrieval.confidence import compute_confidence_features, compute_support_features
 from pincite.retrieval.features import compute_features
 from pincite.retrieval.matching import RELATED_CREDIT, Matches, match_terms
 from pincite.retrieval.sentence_table import SentenceTable
@@ -37,28 +37,28 @@ class Ranking:
 class ScoredSentences:
     """The probability that each candidate sentence is the evidence."""
 
-    def __init__(
-        self,
-        candidates: Candidates,
-        table: SentenceTable,
-        weights: Weights
-    ) -> None:
+    def __init__(self, candidates: Candidates, table: SentenceTable, weights: Weights) -> None:
         self.candidates = candidates
         self.table = table
         self.matches: Matches = match_terms(candidates, table)
         self.features = compute_features(candidates, table, self.matches)
+        self.probabilities = self.compute_probabilities(weights)
+
+    def compute_probabilities(self, weights: Weights) -> FloatArray:
         scores = apply_weights(weights, self.features)
-        if candidates.embedding is not None:
-            vector = candidates.embedding.vector
-            scores += EMBEDDING_WEIGHT * _compute_similarities(candidates, table, vector)
+        if self.candidates.embedding is not None:
+            vector = self.candidates.embedding.vector
+            scores += EMBEDDING_WEIGHT * _compute_similarities(self.candidates, self.table, vector)
         exponentials = np.exp(scores - scores.max())
-        self.probabilities: FloatArray = exponentials / exponentials.sum()
+        return exponentials / float(exponentials.sum())
 
     def select_windows(self, max_sentences: int = MAX_QUOTE_SENTENCES) -> Iterator[slice]:
         """Yields quotable runs of rows, each with the most probability that is still uncovered."""
         table = self.table
         lengths = np.array([len(sentence.text) + 1.0 for sentence in table.sentences])
-        columns = np.column_stack([np.ones(len(table)), lengths, table.page_breaks, self.probabilities])
+        columns = np.column_stack(
+            [np.ones(len(table)), lengths, table.page_breaks, self.probabilities]
+        )
         sums = np.cumsum([table.shift_rows(columns, offset) for offset in range(max_sentences)], 0)
         sizes, total_lengths, page_breaks, masses = np.moveaxis(sums, 2, 0)
         is_quotable = (sizes == np.arange(1, max_sentences + 1)[:, np.newaxis]) & (
@@ -74,42 +74,17 @@ class ScoredSentences:
                 is_used[window] = True
                 yield window
 
-    def compute_support_features(self) -> dict[str, float]:
-        """Returns the evidence that the scope treats the query's subject."""
-        statistics = self.candidates.statistics
-        shares = statistics.idf / statistics.idf.sum()
-        is_present = statistics.source_term_counts.any(axis=0) | self.matches.sentence.any(axis=0)
-        log_source_count = float(np.log(len(statistics.source_keys)))
-        best_coverage = float((np.maximum(self.matches.sentence, self.matches.title) @ shares).max())
-        return {
-            "bias": 1.0,
-            "best_coverage": best_coverage,
-            "best_source_coverage": float((statistics.source_term_counts.clip(0, 1) @ shares).max()),
-            "absent_share": float(~is_present @ shares),
-            "log_term_count": float(np.log(len(shares))),
-            "log_source_count": log_source_count,
-            "x_abs_count": float((~is_present).sum()),
-            "x_abs_lib": float((statistics.source_term_counts.sum(0) < 2) @ shares) * log_source_count,
-            "x_cov_lib": best_coverage * log_source_count,
-            "x_bigram": float(self.features["shared_bigrams"].max()),
-            "x_title": float((self.matches.title @ shares).max()),
-            "x_tf": float((statistics.source_term_counts / (statistics.source_term_counts + 3) @ shares).max()),
-            "x_tf_min": float(np.log1p(statistics.source_term_counts.min(1).max())),
-            "study_question": float(bool(STUDY_QUESTION.search(self.candidates.query.text))),
-        }
+    def get_support_features(self) -> dict[str, float]:
+        return compute_support_features(self.candidates, self.matches, self.features)
 
-    def compute_confidence_features(self, window: slice) -> dict[str, float]:
-        """Returns the evidence that the rows of `window` answer the query."""
-        idf = self.candidates.statistics.idf
-        return {
-            "bias": 1.0,
-            "log_probability": float(np.log(self.probabilities[window].sum() + 1e-9)),
-            "coverage": float(self.matches.sentence[window].max(axis=0) @ idf / idf.sum()),
-        }
+    def get_confidence_features(self, window: slice) -> dict[str, float]:
+        credits = np.maximum(self.matches.sentence, self.matches.heading)[window].max(axis=0)
+        probability = float(self.probabilities[window].sum())
+        return compute_confidence_features(self.candidates, credits, probability)
 
     def build_range(self, window: slice) -> SentenceRange:
         start = int(self.table.positions[window.start])
-        confidence = apply_logistic(WEIGHTS.confidence, self.compute_confidence_features(window))
+        confidence = apply_logistic(WEIGHTS.confidence, self.get_confidence_features(window))
         paragraph = self.table.get_paragraph(window.start)
         return SentenceRange(paragraph, start, start + window.stop - window.start, confidence)
 
@@ -121,22 +96,18 @@ def score_sentences(candidates: Candidates | None, weights: Weights) -> ScoredSe
     return ScoredSentences(candidates, table, weights)
 
 
-def rank_passages(
-    candidates: Candidates | None, limit: int
-) -> Ranking:
+def rank_passages(candidates: Candidates | None, limit: int) -> Ranking:
     """Ranks every candidate, whether or not it has a query term."""
     scored = score_sentences(candidates, WEIGHTS.sentence)
     if scored is None:
         return Ranking([], is_supported=False)
     ranges = [scored.build_range(window) for window in islice(scored.select_windows(), limit)]
     has_match = bool(scored.matches.sentence.any() or scored.matches.heading.any())
-    support = apply_logistic(WEIGHTS.support, scored.compute_support_features())
+    support = apply_logistic(WEIGHTS.support, scored.get_support_features())
     return Ranking(ranges, is_supported=has_match and support >= MIN_SUPPORT)
 
 
-def rank_mentions(
-    candidates: Candidates | None, min_coverage: float
-) -> list[SentenceRange]:
+def rank_mentions(candidates: Candidates | None, min_coverage: float) -> list[SentenceRange]:
     """Ranks the single sentences that have `min_coverage` of the query."""
     scored = score_sentences(candidates, WEIGHTS.sentence)
     if scored is None:

@@ -18,6 +18,7 @@ from pincite.retrieval.ranking import Ranking, rank_mentions, rank_passages
 from pincite.retrieval.sentence_registry import SentenceRegistry
 from pincite.retrieval.types import (
     MAX_QUOTE_SENTENCES,
+    PROSE_KINDS,
     CitationClaim,
     NumberedSentence,
     Passage,
@@ -110,7 +111,9 @@ class Retriever:
         )
         best_ranges: dict[Source, SentenceRange] = {}
         for sentence_range in ranges:
-            best_ranges.setdefault(sentence_range.paragraph.source, sentence_range)
+            # A table row or a title makes no statement out of its context.
+            if sentence_range.paragraph.kind in PROSE_KINDS:
+                best_ranges.setdefault(sentence_range.paragraph.source, sentence_range)
         return {passage.source: passage for passage in self._build_passages(best_ranges.values())}
 
     async def search_sources(self, query: str, limit: int) -> list[Source]:

@@ -96,8 +96,12 @@ def count_matches(
         for term in terms:
             columns_by_term.setdefault(term, []).append(column)
     counts = np.zeros((len(term_lists), len(alternatives)))
-    for row, terms in enumerate(term_lists):
-        for term in filter(columns_by_term.__contains__, terms):
-            for column in columns_by_term[term]:
-                counts[row, column] += 1
+    cells = [
+        (row, column)
+        for row, terms in enumerate(term_lists)
+        for term in terms
+        if term in columns_by_term
+        for column in columns_by_term[term]
+    ]
+    np.add.at(counts, tuple(np.array(cells, np.int64).reshape(-1, 2).T), 1)
     return counts

@@ -6,7 +6,7 @@ from pincite.retrieval.terms import extract_terms
 REQUEST_TERMS = frozenset(
     extract_terms(
         "according article author describe explain exactly example give kind list mention name "
-        "paper please say show sort tell write"
+        "paper please say show sort study tell write"
     )
 )
 

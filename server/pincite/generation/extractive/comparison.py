@@ -56,13 +56,16 @@ async def compose_comparison(
     titles = [*map(_format_column_title, topics), *(aspect.capitalize() for aspect in aspects)]
     mentions = [await retriever.find_mentions(topic, selection.sources) for topic in topics]
     rows = [
-        await _add_aspect_cells([found.get(source) for found in mentions], source, aspects, retriever)
+        await _add_aspect_cells(
+            [found.get(source) for found in mentions], source, aspects, retriever
+        )
         for source in selection.sources
     ]
     if not any(cell for row in rows for cell in row):
         return []
     table: Block = [Text(f"| Paper | {' | '.join(titles)} |\n|{' --- |' * (len(titles) + 1)}")]
-    for source, cells in zip(selection.sources, rows, strict=True):
+    pairs = zip(selection.sources, rows, strict=True)
+    for source, cells in sorted(pairs, key=lambda pair: not any(pair[1])):
         table.append(Text(f"\n| {escape_markdown(source.label)} |"))
         for cell in cells:
             content: Block = format_quotation(cell) if cell else [Text(NOT_REPORTED)]

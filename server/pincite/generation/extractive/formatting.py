@@ -13,9 +13,13 @@ Block = list[Text | Reference]
 
 CLOSEST_PASSAGES_HEADING = "### Closest passages"
 MAX_SECTION_LENGTH = 60
-MAX_EMPHASIZED_QUANTITIES = 2
-QUANTITY = re.compile(r"(?<![^ ])(?:\d[\d,.]*%(?= |[,.;]|$)|\d[\d,.]*(?<![,.]) [a-z]{3,}\b(?!-))")
-YEAR_OR_CONJUNCTION = re.compile(r"(?:19|20)\d\d |.* (?:and|the|was|were|for|with|that|from)$")
+MAX_EMPHASIZED_QUANTITIES = 3
+# "21%", "60-minute", "84 students" or "96 healthy adults", but no year.
+QUANTITY = re.compile(
+    r"(?<![^ ])(?!(?:19|20)\d\d )\d(?:[\d,.]*\d)?"
+    r"(?:%|-[a-z]+|(?: (?!and|to|of|in|was)[a-z]+)?? (?:[a-z]{3,}s|people|children|women|men))"
+    r"(?=[ ,.;]|$)"
+)
 SENTENCE_END = re.compile(r"[.?!。？！:][\"”’)\]]*(?: ?[\[(]?[\d,– -]+[\])]?)?$")
 LABEL_YEAR = re.compile(r" (\d{4})$")
 ATTRIBUTIONS = ("According to {}, ", "In the words of {}, ", "As stated in {}, ")
@@ -85,9 +89,5 @@ def format_labels(sources: Sequence[Source], total_count: int) -> str:
 
 def _emphasize_quantities(text: str) -> str:
     """Sets the quantities in bold, unless there are so many that none would stand out."""
-    quantities = [found for found in QUANTITY.findall(text) if not YEAR_OR_CONJUNCTION.match(found)]
-    if len(quantities) > MAX_EMPHASIZED_QUANTITIES:
-        return text
-    return QUANTITY.sub(
-        lambda match: f"**{match.group()}**" if match.group() in quantities else match.group(), text
-    )
+    emphasized_text, count = QUANTITY.subn(r"**\g<0>**", text)
+    return emphasized_text if count <= MAX_EMPHASIZED_QUANTITIES else text

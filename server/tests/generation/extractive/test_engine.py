@@ -119,8 +119,8 @@ async def test_comparison_cell_is_cited_or_not_reported():
     assert answer.content.splitlines() == [
         "| Paper | Dropout rates |",
         "| --- | --- |",
-        "| Okafor 2024 | Not reported |",
         "| Lindqvist 2022 | “The dropout rate was low.” [^1] |",
+        "| Okafor 2024 | Not reported |",
     ]
 
 
