@@ -12,7 +12,7 @@ from pincite.citations import Citation, CitationKind
 from pincite.generation.quote_matching import clip_boxes, find_quote
 from pincite.models.chunk import Chunk
 from pincite.models.document import Document
-from pincite.pdf.types import Box
+from pincite.pdf.types import Box, Sentence
 from pincite.retrieval.labels import format_document_label
 from pincite.retrieval.paragraphs import MAX_WEB_TEXT_LENGTH, build_web_source
 from pincite.retrieval.scope import WHOLE_LIBRARY, build_searchable_filter
@@ -143,8 +143,10 @@ def _locate_excerpt(chunks: Sequence[Chunk], excerpt: Excerpt) -> tuple[list[Box
         if start >= 0:
             headings = chunk.headings
         if start < len(chunk.text) and end > 0:
-            for sentence in chunk.to_extracted_chunk().sentences:
-                boxes += clip_boxes(sentence, start, end)
+            for (first, last), lines in zip(
+                chunk.sentence_ranges, chunk.sentence_boxes, strict=True
+            ):
+                boxes += clip_boxes(Sentence(first, last, lines), start, end)
         offset += len(chunk.text) + 1
     return boxes, headings
 

@@ -1,14 +1,10 @@
-from typing import Any
 from uuid import UUID
 
-from pydantic import TypeAdapter
 from sqlalchemy import ARRAY, JSON, REAL, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pincite.models.base import Base
-from pincite.pdf.types import ChunkKind, ExtractedChunk, Sentence
-
-SENTENCE_LIST = TypeAdapter(list[Sentence])
+from pincite.pdf.types import Box, ChunkKind
 
 
 class Chunk(Base):
@@ -32,16 +28,11 @@ class Chunk(Base):
     text: Mapped[str]
     headings: Mapped[list[str]]
     is_section_start: Mapped[bool]
-    # SENTENCE_LIST: each sentence's character range and line boxes.
-    sentences: Mapped[list[dict[str, Any]]] = mapped_column(JSON)
+    # Each sentence's `[start, end)` in `text`, and its line boxes. Ranking reads only the former.
+    sentence_ranges: Mapped[list[list[int]]] = mapped_column(JSON)
+    sentence_boxes: Mapped[list[list[Box]]] = mapped_column(JSON)
     embedding: Mapped[list[float] | None] = mapped_column(
         ARRAY(REAL), deferred=True, deferred_raiseload=True
     )
     # The model that was asked for `embedding`. Set without one if it refused the text.
     embedding_model: Mapped[str | None]
-
-    def to_extracted_chunk(self) -> ExtractedChunk:
-        sentences = SENTENCE_LIST.validate_python(self.sentences)
-        return ExtractedChunk(
-            self.page, self.text, self.kind, sentences, self.headings, self.is_section_start
-        )

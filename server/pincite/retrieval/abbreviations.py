@@ -1,7 +1,7 @@
 """Finds the abbreviations that a paper defines, as in "slow-wave sleep (SWS)"."""
 
 import re
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Mapping, Sequence
 
 from pincite.retrieval.terms import extract_terms
 
@@ -30,15 +30,16 @@ def find_abbreviations(texts: Iterable[str]) -> dict[str, list[str]]:
     return abbreviations
 
 
-def expand_abbreviations(terms: list[str], abbreviations: Abbreviations) -> list[str]:
+def expand_abbreviations(terms: Sequence[str], abbreviations: Abbreviations) -> Sequence[str]:
     """Returns `terms`, followed by the long forms' terms that are not among them."""
-    return terms + [
+    long_terms = [
         long_term
         for term in terms
         if term in abbreviations
         for long_term in abbreviations[term]
         if long_term not in terms
     ]
+    return (*terms, *long_terms) if long_terms else terms
 
 
 def _match_long_form(short_form: str, clause: str) -> str:

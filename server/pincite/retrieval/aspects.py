@@ -90,7 +90,9 @@ PATTERNS = {
     ),
 }
 OTHER_WORK_HEADING = re.compile(r"(?:related|previous|prior) (?:work|stud|res)|acknowledg", re.I)
-ABSTRACT_LABEL = re.compile(r"(?:Abstract:? )?([A-Z][A-Za-z ,]{2,40}:|[A-Z][A-Z ,]{2,40}(?= [A-Z]))")
+ABSTRACT_LABEL = re.compile(
+    r"(?:Abstract:? )?([A-Z][A-Za-z ,]{2,40}:|[A-Z][A-Z ,]{2,40}(?= [A-Z]))"
+)
 ANNOUNCEMENT = re.compile(r"\blimitations\b", re.IGNORECASE)
 CROSS_REFERENCE = re.compile(r"\b(?:table|fig(?:ure|\.)|section|appendix) \w|\[\d|et al\b", re.I)
 DISCUSSION_HEADING = re.compile(r"discussion|conclu", re.IGNORECASE)
@@ -124,7 +126,9 @@ def rank_aspect(source: LoadedSource, aspect: Aspect) -> list[SentenceRange]:
     ]
     scored.sort(key=lambda item: -item[0])
     return [
-        SentenceRange(paragraph, position, _find_end(paragraph, position), score / (score + MIN_SCORE))
+        SentenceRange(
+            paragraph, position, _find_end(paragraph, position), score / (score + MIN_SCORE)
+        )
         for score, paragraph, position in scored
     ]
 

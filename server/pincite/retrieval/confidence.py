@@ -43,8 +43,12 @@ def compute_support_features(
         "best_source_coverage": (saturate_counts(counts, MIN_TOPIC_TERM_COUNT) @ shares).max(),
         "least_source_missing_idf": ((counts == 0) @ idf).min(),
         "best_title_coverage": (matches.title @ shares).max(),
-        "log_min_source_share": np.log((np.count_nonzero(counts, axis=0).min() + 1) / (len(counts) + 1)),
-        "mean_log_source_share": np.log((np.count_nonzero(counts, axis=0) + 1) / (len(counts) + 1)).mean(),
+        "log_min_source_share": np.log(
+            (np.count_nonzero(counts, axis=0).min() + 1) / (len(counts) + 1)
+        ),
+        "mean_log_source_share": np.log(
+            (np.count_nonzero(counts, axis=0) + 1) / (len(counts) + 1)
+        ).mean(),
     }
     return {name: float(value) for name, value in values.items()}
 

@@ -42,8 +42,9 @@ NUMBER = re.compile(
 
 ANSWER_CUES = {
     "number_answer": compile_cue(
-        r"\bhow (?:many|much|long|large|big|often|old|fast|high|far)|\b(?:percent\w*|proportion|size"
-        r"|number of|rate|score|ratio|ages?|duration|period|amount|fraction|prevalence|length)\b",
+        r"\bhow (?:many|much|long|large|big|often|old|fast|high|far)|\b(?:percent\w*|proportion"
+        r"|size|number of|rate|score|ratio|ages?|duration|period|amount|fraction|prevalence"
+        r"|length)\b",
         NUMBER.pattern,
     ),
     "date_answer": compile_cue(

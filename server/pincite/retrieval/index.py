@@ -7,10 +7,11 @@ from typing import cast
 from uuid import UUID
 
 from psycopg import AsyncConnection
+from pydantic_core import to_json
 from sqlalchemy import delete, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pincite.models.chunk import SENTENCE_LIST, Chunk
+from pincite.models.chunk import Chunk
 from pincite.models.document import Document
 from pincite.models.posting import DocumentIndex
 from pincite.pdf.types import ExtractedChunk
@@ -20,7 +21,7 @@ from pincite.retrieval.types import Source
 
 COPY_CHUNKS = """
     COPY chunks (document_id, position, paragraph_index, page, kind, text, headings,
-                 is_section_start, sentences) FROM STDIN
+                 is_section_start, sentence_ranges, sentence_boxes) FROM STDIN
 """
 COPY_POSTINGS = "COPY postings (user_id, term, document_id, occurrences) FROM STDIN"
 
@@ -67,7 +68,8 @@ def _build_index(
             chunk.text,
             chunk.headings,
             chunk.is_section_start,
-            SENTENCE_LIST.dump_json(chunk.sentences, exclude_defaults=True).decode(),
+            to_json([(sentence.start, sentence.end) for sentence in chunk.sentences]).decode(),
+            to_json([sentence.boxes for sentence in chunk.sentences]).decode(),
         )
         for position, chunk in enumerate(chunks)
     ]

@@ -45,7 +45,8 @@ BLOCK_QUOTE = re.compile(r"^> ?(.*)$", re.MULTILINE)
 QUOTED_SPAN = re.compile(r"“(.+)”|\"(.+)\"", re.DOTALL)
 SELECTION_WORD = compile_words(r"passage|selection|quote|sentence|text")
 SUMMARY = compile_words(
-    r"summari[sz]e|(?:(?:me|write|give|want|need) an?|short|brief|quick) (?:summary|overview)|^summary|^overview|sum (?:\w+ )?up"
+    r"summari[sz]e|(?:(?:me|write|give|want|need) an?|short|brief|quick) (?:summary|overview)"
+    r"|^summary|^overview|sum (?:\w+ )?up"
     r"|tl;?dr|gist|(?:main|key) (?:points?|ideas?|takeaways?)|in a nutshell"
     rf"|(?:is|are|s) (?:it|this|that|they|(?:the|this|that|these|my) (?:{PAPER}|{PAPERS})) about"
     rf"|^(?:explain|describe|tell me about) (?:it|(?:the|this) {PAPER})"

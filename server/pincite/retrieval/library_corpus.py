@@ -3,15 +3,31 @@
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from itertools import groupby
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Integer, Text, Uuid, cast, func, literal, select, tuple_
-from sqlalchemy.orm import undefer
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    Integer,
+    Text,
+    Uuid,
+    any_,
+    case,
+    cast,
+    func,
+    literal,
+    select,
+    tuple_,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.orm import load_only
 
 from pincite.database import SessionFactory
 from pincite.models.chunk import Chunk
 from pincite.models.document import Document
 from pincite.models.posting import DocumentIndex, Posting
+from pincite.pdf.types import ExtractedChunk, Sentence
 from pincite.retrieval.corpus import LoadedSource, ParagraphSelection, SourceSize, TermPostings
 from pincite.retrieval.labels import format_document_label
 from pincite.retrieval.paragraphs import join_chunks
@@ -23,6 +39,14 @@ from pincite.scope import Scope
 # Above this, reading a term's postings for the whole library is faster than one probe a document.
 MAX_PROBED_DOCUMENTS = 200
 MAX_NAMED_SOURCES = 50
+SOURCE_COLUMNS = (Document.title, Document.authors, Document.structured_authors, Document.year)
+
+
+class StoredChunk(NamedTuple):
+    paragraph_index: int
+    # Without boxes, which only verification reads.
+    content: ExtractedChunk
+    embedding: Sequence[float] | None
 
 
 class LibraryCorpus:
@@ -36,17 +60,17 @@ class LibraryCorpus:
 
     async def get_sizes(self) -> Mapping[str, SourceSize]:
         if self._sizes is None:
+            size = func.json_build_array(DocumentIndex.paragraph_count, DocumentIndex.term_count)
+            # One JSON value decodes several times faster than one row for each document.
+            ordered_size = aggregate_order_by(size, Document.added_at.desc(), Document.id)
             statement = (
-                select(
-                    cast(Document.id, Text), DocumentIndex.paragraph_count, DocumentIndex.term_count
-                )
-                .join(DocumentIndex)
+                select(func.json_object_agg(Document.id, ordered_size, type_=JSON))
+                .join_from(Document, DocumentIndex)
                 .where(self._is_searchable)
-                .order_by(Document.added_at.desc(), Document.id)
             )
             async with self._session_factory() as session:
-                rows = await session.execute(statement)
-            self._sizes = {key: SourceSize(paragraphs, terms) for key, paragraphs, terms in rows}
+                sizes = await session.scalar(statement) or {}
+            self._sizes = {key: SourceSize(*size) for key, size in sizes.items()}
         return self._sizes
 
     async def load_sources(self, source_keys: Sequence[str]) -> list[Source]:
@@ -97,25 +121,38 @@ class LibraryCorpus:
             func.unnest(literal([index for _, index in keys], ARRAY(Integer))),
         )
         chunk_statement = (
-            select(Chunk)
+            select(
+                Chunk.document_id,
+                Chunk.paragraph_index,
+                Chunk.page,
+                Chunk.text,
+                Chunk.kind,
+                Chunk.sentence_ranges,
+                Chunk.headings,
+                Chunk.is_section_start,
+                case((Chunk.embedding_model == (embedding_model or ""), Chunk.embedding)),
+            )
             .where(tuple_(Chunk.document_id, Chunk.paragraph_index).in_(selected_keys))
-            .order_by(Chunk.paragraph_index, Chunk.position)
+            .order_by(Chunk.position)
         )
-        if embedding_model is not None:
-            chunk_statement = chunk_statement.options(undefer(Chunk.embedding))
         document_statement = (
-            select(Document, DocumentIndex).join(DocumentIndex).where(Document.id.in_(document_ids))
+            select(Document, DocumentIndex)
+            .join(DocumentIndex)
+            .where(Document.id == any_(literal(document_ids, ARRAY(Uuid))))
+            .options(load_only(*SOURCE_COLUMNS))
         )
-        chunks: defaultdict[UUID, list[Chunk]] = defaultdict(list)
         async with self._session_factory() as session:
-            for chunk in await session.scalars(chunk_statement):
-                chunks[chunk.document_id].append(chunk)
-            sources = {
-                document.id: _build_loaded_source(
-                    document, index, chunks[document.id], embedding_model
-                )
-                for document, index in await session.execute(document_statement)
-            }
+            chunk_rows = await session.execute(chunk_statement)
+            document_rows = (await session.execute(document_statement)).all()
+        chunks: defaultdict[UUID, list[StoredChunk]] = defaultdict(list)
+        for id_, index, page, text, kind, ranges, headings, is_start, embedding in chunk_rows:
+            sentences = [Sentence(start, end, boxes=[]) for start, end in ranges]
+            content = ExtractedChunk(page, text, kind, sentences, headings, is_start)
+            chunks[id_].append(StoredChunk(index, content, embedding))
+        sources = {
+            document.id: _build_loaded_source(document, index, chunks[document.id])
+            for document, index in document_rows
+        }
         return [sources[document_id] for document_id in document_ids if document_id in sources]
 
     async def _get_document_ids(self, source_keys: Sequence[str]) -> list[UUID]:
@@ -129,18 +166,18 @@ def _build_source(document: Document) -> Source:
 
 
 def _build_loaded_source(
-    document: Document, index: DocumentIndex, chunks: Sequence[Chunk], embedding_model: str | None
+    document: Document, index: DocumentIndex, chunks: Sequence[StoredChunk]
 ) -> LoadedSource:
     source = _build_source(document)
     statistics = SourceStatistics(
         index.paragraph_count, index.term_count, index.body_start_index, index.abbreviations
     )
     paragraphs = [
-        join_chunks(source, paragraph_index, [chunk.to_extracted_chunk() for chunk in group])
+        join_chunks(source, paragraph_index, [chunk.content for chunk in group])
         for paragraph_index, group in groupby(chunks, key=lambda chunk: chunk.paragraph_index)
     ]
     embeddings: defaultdict[int, list[Sequence[float]]] = defaultdict(list)
     for chunk in chunks:
-        if embedding_model and chunk.embedding_model == embedding_model and chunk.embedding:
+        if chunk.embedding:
             embeddings[chunk.paragraph_index].append(chunk.embedding)
     return LoadedSource(source, statistics, paragraphs, embeddings)

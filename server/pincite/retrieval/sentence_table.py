@@ -20,16 +20,16 @@ ANALYSIS_CACHE_SIZE = 8192
 class AnalyzedText:
     text: str
     # The stems of all words, stop words included.
-    stems: list[str]
-    terms: list[str]
+    stems: tuple[str, ...]
+    terms: tuple[str, ...]
 
 
 @lru_cache(maxsize=ANALYSIS_CACHE_SIZE)
 def analyze_text(text: str) -> AnalyzedText:
     words = split_words(text)
-    stems = [stem_word(word) for word in words]
+    stems = tuple(map(stem_word, words))
     terms = [stem for word, stem in zip(words, stems, strict=True) if word not in STOP_WORDS]
-    return AnalyzedText(text, stems, terms)
+    return AnalyzedText(text, stems, tuple(terms))
 
 
 class SentenceTable:
@@ -39,7 +39,7 @@ class SentenceTable:
         self.paragraphs: list[Paragraph] = []
         self.sentences: list[AnalyzedText] = []
         # With the source's abbreviations expanded.
-        self.term_lists: list[list[str]] = []
+        self.term_lists: list[Sequence[str]] = []
         rows: list[tuple[int, int, int, int]] = []
         for source_number, source in enumerate(sources):
             abbreviations = source.statistics.abbreviations

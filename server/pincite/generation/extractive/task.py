@@ -1,6 +1,5 @@
 """Resolves a question, with the thread before it, into what to search for and where."""
 
-import re
 from dataclasses import dataclass, replace
 
 from pincite.generation.engine import AnswerRequest, Turn
