@@ -438,7 +438,8 @@ def upgrade() -> None:
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("headings", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("is_section_start", sa.Boolean(), nullable=False),
-        sa.Column("sentences", sa.JSON(), nullable=False),
+        sa.Column("sentence_ranges", sa.JSON(), nullable=False),
+        sa.Column("sentence_boxes", sa.JSON(), nullable=False),
         sa.Column("embedding", sa.ARRAY(sa.REAL()), nullable=True),
         sa.Column("embedding_model", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
