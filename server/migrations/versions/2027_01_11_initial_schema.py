@@ -116,6 +116,27 @@ def upgrade() -> None:
         op.f("ix_credit_entries_user_id_id"), "credit_entries", ["user_id", "id"], unique=False
     )
     op.create_table(
+        "drafts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("citations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.Column("base_updated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("conflict_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sync_cursor", sa.BigInteger(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("drafts_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("drafts_pkey")),
+    )
+    op.create_index(
+        op.f("ix_drafts_user_id_sync_cursor"), "drafts", ["user_id", "sync_cursor"], unique=False
+    )
+    op.create_table(
         "identities",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -336,6 +357,30 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "draft_versions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("draft_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("citations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["draft_id"],
+            ["drafts.id"],
+            name=op.f("draft_versions_draft_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("draft_versions_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("draft_versions_pkey")),
+    )
+    op.create_index(
+        op.f("ix_draft_versions_draft_id"), "draft_versions", ["draft_id"], unique=False
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -551,6 +596,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'streaming'"),
     )
     op.drop_table("messages")
+    op.drop_index(op.f("ix_draft_versions_draft_id"), table_name="draft_versions")
+    op.drop_table("draft_versions")
     op.drop_index(op.f("ix_documents_user_id_sync_cursor"), table_name="documents")
     op.drop_index(op.f("ix_documents_user_id_file_sha256"), table_name="documents")
     op.drop_index(
@@ -575,6 +622,8 @@ def downgrade() -> None:
     op.drop_table("library_imports")
     op.drop_index(op.f("ix_identities_user_id"), table_name="identities")
     op.drop_table("identities")
+    op.drop_index(op.f("ix_drafts_user_id_sync_cursor"), table_name="drafts")
+    op.drop_table("drafts")
     op.drop_index(op.f("ix_credit_entries_user_id_id"), table_name="credit_entries")
     op.drop_index(op.f("ix_credit_entries_message_id"), table_name="credit_entries")
     op.drop_table("credit_entries")
