@@ -1,6 +1,8 @@
 """The conditions that must hold once a deployment has recovered."""
 
+import os
 from datetime import timedelta
+from unittest.mock import patch
 
 from pincite.context import open_context
 from pincite.documents.cleanup import delete_orphaned_files
@@ -29,7 +31,8 @@ VIOLATION_QUERIES = {
 
 async def find_violations(cluster):
     """Runs the daily orphan sweep, then returns the names of the conditions that fail."""
-    settings = Settings(**{name.lower(): value for name, value in cluster.environment.items()})
+    with patch.dict(os.environ, cluster.environment):
+        settings = Settings()
     async with open_context(settings, create_services(settings)) as context:
         await delete_orphaned_files(context, min_age=timedelta(0))
 

@@ -8,8 +8,15 @@ from dev.sample_papers import build_sample_pdf
 from tests.deployment.cluster import API_WITH_PURCHASES, wait_for_url
 from tests.deployment.consistency import find_violations
 from tests.deployment.workload import QUESTION, Workload
+from tests.pdf.helpers import build_stream_pdf
 from tests.support.answers import create_thread, get_balance, open_question, read_until, resume
-from tests.support.api import add_document, create_id, post_document
+from tests.support.api import (
+    add_document,
+    create_id,
+    post_document,
+    upload_document,
+    wait_until_processed,
+)
 
 EXPECTED_OUTCOME = {
     "document_statuses": ["ready"] * 3,
@@ -86,3 +93,15 @@ async def test_answer_from_a_stalled_model_is_free_and_can_be_resumed(cluster):
     assert (stalled["errorCode"], balance_after_stall) == ("model_timeout", 100)
     assert resumed["status"] == "complete"
     assert await find_violations(cluster) == []
+
+
+async def test_pdf_that_exhausts_the_parser_fails_alone(cluster):
+    await cluster.start()
+    client = await cluster.sign_in()
+    oversized_stream_pdf = build_stream_pdf(b"BT /F1 9 Tf (a) Tj ET\n" * 8_000_000)
+
+    oversized = await upload_document(client, oversized_stream_pdf)
+    ordinary = await add_document(client, build_sample_pdf("nap-recall"))
+
+    assert (await wait_until_processed(client, oversized["id"]))["failureCode"] == "damaged_pdf"
+    assert ordinary["processing"] == "ready"
