@@ -22,14 +22,7 @@ def find_quote(text: str, quote: str) -> tuple[int, int] | None:
 
     A match cannot split a number or drop its sign: "5%" is not found in "15%", "0.5%" or "-5%".
     """
-    folded_quote = "".join(character for _, character in _fold_characters(quote))
-    if not folded_quote:
-        return None
-    characters = list(_fold_characters(text))
-    folded_text = "".join(character for _, character in characters)
-    for match in re.finditer(f"(?={re.escape(folded_quote)})", folded_text):
-        start = characters[match.start()][0]
-        end = characters[match.start() + len(folded_quote) - 1][0] + 1
+    for start, end in _find_matches(text, quote.strip()):
         if not _splits_number(text, start) and not _splits_number(text, end):
             return start, end
     return None
@@ -51,6 +44,19 @@ def clip_boxes(sentence: Sentence, start: int, end: int) -> list[Box]:
         for (left, top, right, bottom), offset in zip(sentence.boxes, offsets, strict=False)
     )
     return [box for box in boxes if box[0] < box[2]]
+
+
+def _find_matches(text: str, quote: str) -> Iterator[tuple[int, int]]:
+    """Yields the first exact match, which needs no folding of `text`, and then all others."""
+    if not quote:
+        return
+    if (start := text.find(quote)) >= 0:
+        yield start, start + len(quote)
+    folded_quote = "".join(character for _, character in _fold_characters(quote))
+    characters = list(_fold_characters(text))
+    folded_text = "".join(character for _, character in characters)
+    for match in re.finditer(f"(?={re.escape(folded_quote)})", folded_text):
+        yield characters[match.start()][0], characters[match.start() + len(folded_quote) - 1][0] + 1
 
 
 def _fold_characters(text: str) -> Iterator[tuple[int, str]]:

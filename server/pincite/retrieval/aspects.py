@@ -79,7 +79,7 @@ PATTERNS = {
         r"|(?:study|work|analysis|approach|method|trial) (?:is|was) limited|caveat|with caution"
         r"|(?:may|might) not (?:hold|generali|apply|be (?:generali|representative))"
         r"|cannot (?:rule out|exclude)|small sample",
-        rf"limitation|{WE}(?:did not|could not|do not|only|were unable)|future (?:work|stud|res)"
+        rf"limitation|{WE}(?:did not|could not|do not|only|were unable)"
         r"|our (?:sample|study) (?:was|is)",
     ),
     Aspect.CONCLUSION: compile_patterns(

@@ -63,6 +63,9 @@ class Retriever:
     def get_sentence(self, sentence_id: int) -> NumberedSentence | None:
         return self._registry.get_sentence(sentence_id)
 
+    def widen_passage(self, passage: Passage) -> Passage:
+        return self._registry.widen_passage(passage)
+
     def build_claims(self, sentence_ids: Iterable[int]) -> list[CitationClaim]:
         return self._registry.build_claims(sentence_ids)
 

@@ -33,6 +33,18 @@ class SentenceRegistry:
         section = paragraph.headings[-1] if paragraph.headings else None
         return Passage(paragraph.source, section, tuple(sentences), sentence_range.confidence)
 
+    def widen_passage(self, passage: Passage) -> Passage:
+        """Adds the sentence before `passage`, and then the one after, where the quote has room."""
+        paragraph, start = self._locations[passage.sentence_ids[0]]
+        end = start + len(passage.sentences)
+        for added_before, added_after in ((1, 0), (0, 1)):
+            first = max(0, start - added_before)
+            sentences = paragraph.sentences[first : end + added_after]
+            length = len(" ".join(sentence.text for sentence in sentences))
+            if len(sentences) <= MAX_QUOTE_SENTENCES and length <= MAX_QUOTE_LENGTH:
+                start, end = first, first + len(sentences)
+        return self.build_passage(SentenceRange(paragraph, start, end, passage.confidence))
+
     def get_sentence(self, sentence_id: int) -> NumberedSentence | None:
         if sentence_id not in self._locations:
             return None

@@ -63,7 +63,7 @@ async def _compose_answer(request: AnswerRequest, retriever: Retriever) -> list[
     fact_task = replace(task, intent=Intent(IntentKind.FACT, topic))
     blocks = await compose_fact(fact_task, retriever, quoted_text)
     heading: Block = [Text(CLOSEST_PASSAGES_HEADING)]
-    is_weak = task.intent.kind != IntentKind.SUMMARY and await retriever.count_sources() > 1
+    is_weak = task.intent.kind != IntentKind.SUMMARY
     return [heading, *blocks] if is_weak and blocks and blocks[0] != heading else blocks
 
 

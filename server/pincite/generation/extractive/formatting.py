@@ -45,7 +45,7 @@ def format_card(
 ) -> list[Block]:
     """Returns a heading and its block quotes, which the app draws as one card."""
     if caption and len(caption) > MAX_SECTION_LENGTH:
-        caption = caption[:MAX_SECTION_LENGTH].rstrip() + "…"
+        caption = caption[:MAX_SECTION_LENGTH].rsplit(" ", 1)[0] + "…"
     heading = f"{source.label} · {caption}" if caption else source.label
     quotations: list[Block] = [
         [Text("> "), *format_quotation(passage, is_quantity_emphasized)] for passage in passages

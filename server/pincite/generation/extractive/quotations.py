@@ -58,7 +58,7 @@ async def compose_paper_list(task: Task, retriever: Retriever, quoted_text: str)
 
 
 async def compose_selection(task: Task, retriever: Retriever) -> list[Block]:
-    """Returns other passages on the selection's subject, or else the selection in its context."""
+    """Answers a question on the selection, or else quotes its context and related passages."""
     selection = task.intent.selection
     question = remove_filler(EXPLANATION_REQUEST.sub(" ", task.intent.topic))
     if extract_topic_terms(question):
@@ -68,8 +68,10 @@ async def compose_selection(task: Task, retriever: Retriever) -> list[Block]:
     passages = await retriever.search_passages(selection, CANDIDATE_COUNT)
     if not passages:
         return []
-    blocks: list[Block] = [[Text("The passage in its context:")], *format_cards(passages[:1])]
-    if related := remove_quoted(passages[1:], selection)[: MAX_QUOTES - 1]:
+    in_context = retriever.widen_passage(passages[0])
+    blocks: list[Block] = [[Text("The passage in its context:")], *format_cards([in_context])]
+    others = [item for item in passages if set(item.sentence_ids).isdisjoint(in_context.sentence_ids)]
+    if related := remove_quoted(others, selection)[: MAX_QUOTES - 1]:
         blocks += [[Text("Other passages on the same point:")], *format_cards(related)]
     return blocks
 

@@ -28,7 +28,7 @@ async def compose_summary(
         aspects = (Aspect.RESULTS,)
     quote_count = max(1, MAX_ASPECT_QUOTES // max(1, len(aspects) * len(selection.sources)))
     blocks: list[Block] = []
-    sources_by_missing_aspect: dict[Aspect, list[Source]] = {}
+    sources_by_missing_aspects: dict[str, list[Source]] = {}
     for source in selection.sources:
         found = await find_aspect_passages(source, aspects, quote_count, retriever, quoted_text)
         if intent.kind == IntentKind.SUMMARY and len(found) < min(
@@ -41,13 +41,13 @@ async def compose_summary(
             if aspect in found:
                 is_sample = aspect == Aspect.SAMPLE
                 blocks += format_card(source, aspect.capitalize(), found[aspect], is_sample)
-            else:
-                sources_by_missing_aspect.setdefault(aspect, []).append(source)
+        if missing_aspects := " or ".join(aspect for aspect in aspects if aspect not in found):
+            sources_by_missing_aspects.setdefault(missing_aspects, []).append(source)
     if not blocks:
         return []
     notes = [
-        f"No statement of the {aspect} was found in {format_labels(sources, len(sources))}."
-        for aspect, sources in sources_by_missing_aspect.items()
+        f"No statement of the {names} was found in {format_labels(sources, len(sources))}."
+        for names, sources in sources_by_missing_aspects.items()
     ]
     return blocks + [[Text(note)] for note in (*notes, selection.omission_note) if note]
 

@@ -161,6 +161,11 @@ async def test_selection_is_explained_with_other_passages():
     assert "Slow-wave sleep (SWS) was scored" in answer.content
 
 
+async def test_selection_is_quoted_with_the_sentence_before_it():
+    answer = await ask("Explain this passage: “The dropout rate was low.”", [SPINDLE_STUDY])
+    assert answer.claims[0].quote.startswith("We recruited 61 adults")
+
+
 async def test_passage_is_one_paragraph_of_attributed_quotations():
     answer = await ask("Write a paragraph about naps and recall", purpose="passage")
     assert re.fullmatch(r"(?:[^“\n]+ \(20\d\d\), “[^”]+” \[\^1\]){2}", answer.content)
