@@ -9,9 +9,8 @@ from pincite.retrieval.matching import Matches
 
 # A source that uses a term less often than this only mentions it.
 MIN_TOPIC_TERM_COUNT = 3
-# The fit has seen no larger library and no longer question.
+# The fit has seen no larger library.
 MAX_SOURCE_COUNT = 300
-MAX_TERM_COUNT = 15
 
 
 def compute_support_features(
@@ -22,33 +21,20 @@ def compute_support_features(
     idf, counts = statistics.idf, statistics.source_term_counts
     shares, weights = idf / idf.sum(), np.array(candidates.query.weights)
     credits = np.maximum(matches.sentence, matches.title)
-    is_absent = ~(counts.any(axis=0) | matches.sentence.any(axis=0))
-    log_source_count = np.log(min(len(counts), MAX_SOURCE_COUNT))
+    source_shares = (np.count_nonzero(counts, axis=0) + 1) / (len(counts) + 1)
     values = {
         "bias": 1,
-        "log_source_count": log_source_count,
-        "log_term_count": np.log(min(weights.sum(), MAX_TERM_COUNT)),
+        # A larger library has more chance matches.
+        "log_source_count": np.log(min(len(counts), MAX_SOURCE_COUNT)),
         "term_count": weights.sum(),
         "study_question": bool(STUDY_QUESTION.search(candidates.query.text)),
-        "absent_term_count": is_absent @ weights,
-        "absent_share": is_absent @ shares,
         "rare_term_count": (counts.max(axis=0) < MIN_TOPIC_TERM_COUNT) @ weights,
-        "rare_share": (counts.max(axis=0) < MIN_TOPIC_TERM_COUNT) @ shares,
-        "best_coverage": (credits @ shares).max(),
         "least_missing_idf": ((1 - credits) @ idf).min(),
-        "best_matched_idf": (credits @ idf).max(),
-        "best_neighborhood_coverage": features["neighborhood_coverage"].max(),
-        "best_paragraph_bm25": features["paragraph_bm25"].max(),
         "best_shared_bigrams": features["shared_bigrams"].max(),
         "best_source_coverage": (saturate_counts(counts, MIN_TOPIC_TERM_COUNT) @ shares).max(),
         "least_source_missing_idf": ((counts == 0) @ idf).min(),
-        "best_title_coverage": (matches.title @ shares).max(),
-        "log_min_source_share": np.log(
-            (np.count_nonzero(counts, axis=0).min() + 1) / (len(counts) + 1)
-        ),
-        "mean_log_source_share": np.log(
-            (np.count_nonzero(counts, axis=0) + 1) / (len(counts) + 1)
-        ).mean(),
+        # Matching words that most sources use says little.
+        "mean_log_source_share": np.log(source_shares).mean(),
     }
     return {name: float(value) for name, value in values.items()}
 

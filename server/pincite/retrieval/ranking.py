@@ -21,7 +21,7 @@ ADDED_SENTENCE_COST = 0.005
 # A quote across a page break needs two citations, so a comparable one on one page is preferred.
 PAGE_BREAK_FACTOR = 0.6
 # Below this probability that the scope treats the query's subject, nothing is quoted.
-MIN_SUPPORT = 0.35
+MIN_SUPPORT = 0.4
 # The credit that a mention gets for a term in its source's title.
 TITLE_CREDIT = 0.5
 
@@ -49,7 +49,7 @@ class ScoredSentences:
         if self.candidates.embedding is not None:
             vector = self.candidates.embedding.vector
             scores += EMBEDDING_WEIGHT * _compute_similarities(self.candidates, self.table, vector)
-        exponentials = np.exp(scores - scores.max())
+        exponentials: FloatArray = np.exp(scores - scores.max())
         return exponentials / float(exponentials.sum())
 
     def select_windows(self, max_sentences: int = MAX_QUOTE_SENTENCES) -> Iterator[slice]:
@@ -141,4 +141,5 @@ def _compute_similarities(
     known = similarities[np.isfinite(similarities)]
     if not len(known) or not known.std():
         return np.zeros(len(table))
-    return np.nan_to_num((similarities - known.mean()) / known.std(), posinf=0, neginf=0)
+    standardized = (similarities - known.mean()) / known.std()
+    return np.where(np.isfinite(standardized), standardized, 0.0)

@@ -82,7 +82,7 @@ class SentenceTable:
         is_neighbor = (other_rows == clipped_rows) & (
             self.paragraph_numbers[clipped_rows] == self.paragraph_numbers
         )
-        shifted = values[clipped_rows]
+        shifted: FloatArray = values[clipped_rows]
         shifted[~is_neighbor] = 0
         return shifted
 

@@ -70,7 +70,9 @@ async def compose_selection(task: Task, retriever: Retriever) -> list[Block]:
         return []
     in_context = retriever.widen_passage(passages[0])
     blocks: list[Block] = [[Text("The passage in its context:")], *format_cards([in_context])]
-    others = [item for item in passages if set(item.sentence_ids).isdisjoint(in_context.sentence_ids)]
+    others = [
+        item for item in passages if set(item.sentence_ids).isdisjoint(in_context.sentence_ids)
+    ]
     if related := remove_quoted(others, selection)[: MAX_QUOTES - 1]:
         blocks += [[Text("Other passages on the same point:")], *format_cards(related)]
     return blocks
