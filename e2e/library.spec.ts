@@ -103,7 +103,7 @@ test('a swipe deletes a paper, and Undo restores it on the server', async ({
         (await fetchDocuments(api)).filter((item) => item.deletedAt).length;
 
     await swipeLeft(page, getPaperButton(page, NAP_TITLE));
-    await page.getByText('Delete', { exact: true }).first().click();
+    await page.getByText('Delete', { exact: true }).click();
     await getButton(page, 'Delete').click();
     await expect.poll(countDeleted).toBe(1);
     await getButton(page, 'Undo').click();

@@ -58,7 +58,7 @@ export async function fileInNewCollection(page: Page, title: string, name: strin
 }
 
 export async function searchLibrary(page: Page, query: string): Promise<void> {
-    await page.getByRole('searchbox', { name: 'Search papers and highlights' }).fill(query);
+    await page.getByRole('searchbox', { name: 'Search your library' }).fill(query);
 }
 
 export async function swipeLeft(page: Page, target: Locator): Promise<void> {

@@ -81,7 +81,7 @@ const pullTables = async (signal: AbortSignal): Promise<unknown[]> => {
     const errors = outcomes.flatMap((outcome) =>
         outcome.status === 'rejected' ? [outcome.reason as unknown] : [],
     );
-    if (errors.length === 0 && cursorTable.get(ALL_TABLES)?.cursor !== cursor) {
+    if (errors.length === 0 && (cursorTable.get(ALL_TABLES)?.cursor ?? -1) < cursor) {
         await cursorTable.save({ id: ALL_TABLES, cursor });
         remoteChangeListeners.forEach((listener) => listener());
     }

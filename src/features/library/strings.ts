@@ -1,6 +1,6 @@
 export const libraryStrings = {
     title: 'Library',
-    searchPlaceholder: 'Search papers and highlights',
+    searchPlaceholder: 'Search your library',
     paperCount_one: '{{count}} paper',
     paperCount_other: '{{count}} papers',
     pageCount_one: '{{count}} page',
@@ -22,6 +22,7 @@ export const libraryStrings = {
         tooLargeTitle_other: '{{count}} files are too large',
         tooLargeFile: '“{{name}}” is {{size}}.',
         tooLargeLimit: 'PDFs can be up to {{limit}}.',
+        attached: 'PDF attached to “{{title}}”',
         duplicate: 'Already in your library: “{{title}}”',
     },
     empty: {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import React from 'react';
+import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -35,9 +35,12 @@ const DocumentCard: React.FC<DocumentCardProps> = ({ document, collectionId, isO
     const download = useDownload(id);
     const isChecked = useLibraryViewStore(({ selectedIds }) => selectedIds?.has(id));
     const isSelecting = isChecked !== undefined;
+    const [isSwiped, setIsSwiped] = useState(false);
     const byline = formatByline(document);
 
-    const pressHandlers = {
+    const pressProps = {
+        // The release that ends a swipe must not count as a tap.
+        disabled: isSwiped,
         onPress: () => (isSelecting ? toggleSelection(id) : onOpen({ documentId: id })),
         onLongPress: () => toggleSelection(id),
     };
@@ -66,20 +69,22 @@ const DocumentCard: React.FC<DocumentCardProps> = ({ document, collectionId, isO
         <SwipeActions
             itemId={id}
             isEnabled={!isSelecting}
+            isSwiped={isSwiped}
+            onSwipedChange={setIsSwiped}
             actions={[getDownloadAction(id, download.status), getDeleteAction(document)]}
         >
             <Pressable
                 accessible={false}
                 tabIndex={-1}
                 className={`rounded-card ${(isChecked ?? isOpen) ? 'bg-primary-container' : 'bg-surface active:bg-surface-variant'}`}
-                {...pressHandlers}
+                {...pressProps}
             >
                 <Pressable
                     role={isSelecting ? 'checkbox' : 'button'}
                     aria-checked={isChecked}
                     aria-label={`${title}, ${byline}`}
                     className="active:opacity-60"
-                    {...pressHandlers}
+                    {...pressProps}
                 >
                     <CardSummary title={title} byline={byline} document={document} />
                 </Pressable>

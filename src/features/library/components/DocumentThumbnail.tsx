@@ -6,6 +6,8 @@ import type { Document } from '@/src/api/types';
 import PageIllustration from '@/src/components/common/PageIllustration';
 import { getServices } from '@/src/services/registry';
 
+const Placeholder = React.memo(PageIllustration);
+
 interface DocumentThumbnailProps {
     document?: Pick<Document, 'id' | 'fileVersion' | 'processing'>;
     width?: number;
@@ -17,7 +19,7 @@ const DocumentThumbnail: React.FC<DocumentThumbnailProps> = ({ document, width =
 
     return (
         <View aria-hidden className="self-start">
-            <PageIllustration width={width} />
+            <Placeholder width={width} />
             {document?.processing === 'ready' && (
                 <View className="absolute inset-px overflow-hidden rounded-[3px]">
                     <AuthenticatedImage

@@ -92,6 +92,8 @@ const LibraryList: React.FC<LibraryListProps> = (props) => {
         <FlashList
             ref={listRef}
             data={rows}
+            // Each keystroke renders the mounted rows again, so a search mounts only the visible ones.
+            drawDistance={query === '' ? undefined : 0}
             keyExtractor={getRowKey}
             getItemType={getRowType}
             renderItem={renderItem}

@@ -116,6 +116,18 @@ describe('uploading', () => {
         expect(uploadTable.getAll()).toEqual([]);
     });
 
+    test('a PDF that is merged into an abstract says that it was attached', async () => {
+        addDocument({ isAbstractOnly: true });
+        addDocument({ id: 'copy', title: 'Copy', processing: 'indexing' });
+        await renderLibrary();
+        addDocument({ fileVersion: 2 });
+        addDocument({ id: 'copy', mergedIntoId: 'naps', deletedAt: api.account.getTimestamp() });
+
+        await runSync();
+
+        expect(screen.getByText('PDF attached to “Naps”')).toBeOnTheScreen();
+    });
+
     test('a document that is merged during processing says so', async () => {
         addDocument();
         addDocument({ id: 'copy', title: 'Copy', processing: 'indexing' });

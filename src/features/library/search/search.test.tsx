@@ -16,7 +16,7 @@ import { buildSnippet } from './snippets';
 let api: InMemoryApi;
 
 const typeQuery = (query: string) =>
-    fireEvent.changeText(screen.getByLabelText('Search papers and highlights'), query);
+    fireEvent.changeText(screen.getByLabelText('Search your library'), query);
 
 beforeEach(async () => {
     ({ api } = await installInMemoryApi());
