@@ -133,7 +133,7 @@ test('repeated server errors fail the job until the user retries', async () => {
     );
     errors.forEach((error) => api.failNext('post', '/documents', error));
     const id = await enqueueFile(FILE);
-    for (const _ of errors) await runQueue();
+    for (let runIndex = 0; runIndex < errors.length; runIndex += 1) await runQueue();
     expect(uploadTable.get(id)?.state).toBe('failed');
 
     await retryUpload(id);

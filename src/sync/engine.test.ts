@@ -143,7 +143,9 @@ describe('push', () => {
             defineRoute('put', '/highlights', ({ body: { items } }) => {
                 if (items.length > 1) throw new HttpError(413, 'request_too_large');
                 return {
-                    results: [{ id: items[0].id, status: 'applied', record: null, error: null }],
+                    results: [
+                        { id: items[0].id, status: 'applied' as const, record: null, error: null },
+                    ],
                 };
             }),
         );
