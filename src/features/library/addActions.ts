@@ -42,7 +42,7 @@ const pickPdfs = async (
     }
 };
 
-const uploadFiles = (collectionId?: string): Promise<void> =>
+export const uploadFiles = (collectionId?: string): Promise<void> =>
     pickPdfs(true, (file) => enqueueFile({ ...file, source: 'upload', collectionId })).catch(
         showErrorToast,
     );
