@@ -1,7 +1,11 @@
 import type { AppRoute } from '@/src/navigation/types';
 
+import ShareTargetScreen from './screens/ShareTargetScreen';
+
 export type ShareParamList = {
     ShareTarget: undefined;
 };
 
-export const shareRoutes: AppRoute[] = [];
+export const shareRoutes: AppRoute[] = [
+    { name: 'ShareTarget', component: ShareTargetScreen, presentation: 'modal' },
+];
