@@ -4,6 +4,7 @@ import React, { useEffect } from 'react';
 
 import AppProviders from '@/src/AppProviders';
 import ErrorBoundary from '@/src/components/layout/ErrorBoundary';
+import { useShareInbox } from '@/src/features/share/useShareInbox';
 import RootNavigator from '@/src/navigation/RootNavigator';
 import { restoreSession, useSessionStore } from '@/src/stores/useSessionStore';
 import { startAutoSync } from '@/src/sync/autoSync';
@@ -14,6 +15,7 @@ const App: React.FC = () => {
     const [hasFonts, fontError] = useFonts(BUNDLED_FONTS);
     const sessionStatus = useSessionStore((state) => state.status);
     const isReady = (hasFonts || fontError !== null) && sessionStatus !== 'restoring';
+    useShareInbox();
 
     useEffect(() => {
         void restoreSession();

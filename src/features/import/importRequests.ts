@@ -41,7 +41,11 @@ export const pickLibraryFile = async (): Promise<LibraryFile | null> => {
     return { id: createId(), name: file.name, path };
 };
 
-const uploadLibraryFile = (file: LibraryFile, fields: Record<string, string>, signal: AbortSignal) =>
+const uploadLibraryFile = (
+    file: LibraryFile,
+    fields: Record<string, string>,
+    signal: AbortSignal,
+) =>
     runRequest('post', '/imports', async () => {
         const { status, body } = await importTracker.track(file.id, signal, (controls) =>
             getServices().files.uploadFile(file.path, {

@@ -40,6 +40,7 @@ const PageCard: React.FC<PageCardProps> = ({ path, index, canMove, onPreview, on
         <View className="w-full max-w-column self-center px-4 pb-2.5">
             <View
                 className="flex-row flex-wrap items-center justify-end rounded-card border bg-surface pr-1"
+                testID={isDragged ? 'dragged-page' : undefined}
                 style={{ borderColor: isDragged ? colors.primary : colors.surface }}
             >
                 <Pressable
