@@ -10,6 +10,8 @@ const CHIP_WIDTH = 58;
 const CELL_PADDING = 24;
 const MIN_COLUMN_WIDTH = 72;
 const MAX_COLUMN_WIDTH = 260;
+/** A wider column wraps down to this width if that lets the table fit. */
+const MIN_WRAPPED_COLUMN_WIDTH = 160;
 
 function estimateCellWidth(cell: ASTNode | undefined): number {
     const contentWidth = flattenInlineNodes(cell?.children ?? []).reduce(
@@ -19,6 +21,8 @@ function estimateCellWidth(cell: ASTNode | undefined): number {
     );
     return Math.min(MAX_COLUMN_WIDTH, Math.max(MIN_COLUMN_WIDTH, contentWidth));
 }
+
+const sum = (widths: number[]): number => widths.reduce((total, width) => total + width, 0);
 
 interface MarkdownTableProps {
     node: ASTNode;
@@ -34,7 +38,10 @@ const MarkdownTable: React.FC<MarkdownTableProps> = ({ node }) => {
             Math.max(...rows.map((row) => estimateCellWidth(row.children[columnIndex]))) *
             fontScale,
     );
-    const tableWidth = columnWidths.reduce((total, width) => total + width, 0);
+    const minWidths = columnWidths.map((width) =>
+        Math.min(width, MIN_WRAPPED_COLUMN_WIDTH * fontScale),
+    );
+    const tableWidth = sum(minWidths) <= availableWidth ? availableWidth : sum(columnWidths);
 
     return (
         <ScrollView
@@ -44,7 +51,7 @@ const MarkdownTable: React.FC<MarkdownTableProps> = ({ node }) => {
             className="grow-0 rounded-card border border-divider bg-surface"
             onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width - 2)}
         >
-            <View role="table" style={{ width: Math.max(tableWidth, availableWidth) }}>
+            <View role="table" style={{ width: tableWidth }}>
                 {rows.map((row, rowIndex) => (
                     <View
                         key={rowIndex}
@@ -55,8 +62,8 @@ const MarkdownTable: React.FC<MarkdownTableProps> = ({ node }) => {
                             <View
                                 key={columnIndex}
                                 role={rowIndex === 0 ? 'columnheader' : 'cell'}
-                                className="grow px-3 py-2.5"
-                                style={{ width }}
+                                className="shrink grow px-3 py-2.5"
+                                style={{ width, minWidth: minWidths[columnIndex] }}
                             >
                                 <InlineText
                                     nodes={row.children[columnIndex]?.children ?? []}

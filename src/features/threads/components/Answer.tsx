@@ -43,6 +43,7 @@ const Answer: React.FC<AnswerProps> = ({ message, handlers, canResume }) => {
             {isStreaming && !run?.isConnectionLost ? (
                 <StatusLine status="busy" text={t(`stages.${run?.stage ?? 'queued'}`)} />
             ) : (
+                !isStreaming &&
                 search && <StatusLine status="done" text={describeSearch(search, citations)} />
             )}
             {search &&
