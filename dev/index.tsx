@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 
 import React from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import App from '@/src/App';
 import { SignInFooterContext } from '@/src/features/auth/signInFooter';
@@ -15,4 +16,6 @@ const DevApp: React.FC = () => (
     </SignInFooterContext>
 );
 
+// On by default only on phones. Without it, the preview's inactive tabs stay focusable.
+enableScreens();
 startApp(createDevServices(), DevApp);

@@ -50,6 +50,7 @@ export const test = base.extend<Fixtures>({
         });
     },
 
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern
     apiHeaders: async ({}, provide) => provide({}),
 
     api: async ({ playwright, apiHeaders }, provide) => {

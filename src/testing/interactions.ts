@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { flushPromises } from './flushPromises';
+
 /** Applies the state updates of the promises that have already settled. */
 export const flushUpdates = (): Promise<void> => act(async () => {});
 
@@ -9,3 +11,13 @@ export const pressButton = async (name: string | RegExp): Promise<void> => {
     fireEvent.press(buttons[buttons.length - 1]);
     await flushUpdates();
 };
+
+/** Runs `action`, then waits for the requests, streams and renders that it causes. */
+export const settle = (action: () => unknown): Promise<void> =>
+    act(async () => {
+        await action();
+        await flushPromises();
+    });
+
+export const press = (name: string | RegExp, role = 'button'): Promise<void> =>
+    settle(() => fireEvent.press(screen.getByRole(role, { name })));

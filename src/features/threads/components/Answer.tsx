@@ -7,11 +7,10 @@ import AppText from '@/src/components/common/AppText';
 import Banner from '@/src/components/common/Banner';
 import type { CitationHandlers } from '@/src/components/markdown/CitationContext';
 import CitedMarkdown from '@/src/components/markdown/CitedMarkdown';
-import { attachToAnswer, useAnswerRunsStore } from '@/src/stores/useAnswerRunsStore';
+import { useAnswerRunsStore } from '@/src/stores/useAnswerRunsStore';
 
 import { describeSearch, listSearchWarnings } from '../describeSearch';
 import AnswerFooter from './AnswerFooter';
-import ConnectionLostBanner from './ConnectionLostBanner';
 import InterruptionBanner from './InterruptionBanner';
 import StatusLine from './StatusLine';
 
@@ -40,11 +39,11 @@ const Answer: React.FC<AnswerProps> = ({ message, handlers, canResume }) => {
 
     return (
         <View className="gap-2.5">
-            {isStreaming && !run?.isConnectionLost ? (
+            {isStreaming && !run?.isConnectionLost && (
                 <StatusLine status="busy" text={t(`stages.${run?.stage ?? 'queued'}`)} />
-            ) : (
-                !isStreaming &&
-                search && <StatusLine status="done" text={describeSearch(search, citations)} />
+            )}
+            {!isStreaming && search && (
+                <StatusLine status="done" text={describeSearch(search, citations)} />
             )}
             {search &&
                 listSearchWarnings(search).map((warning) => (
@@ -66,9 +65,6 @@ const Answer: React.FC<AnswerProps> = ({ message, handlers, canResume }) => {
             )}
             {isComplete && content.includes('[^?]') && (
                 <StatusLine status="warning" text={t('answer.unverifiedHint')} />
-            )}
-            {run?.isConnectionLost && (
-                <ConnectionLostBanner onResume={() => void attachToAnswer(answer)} />
             )}
             {!isStreaming && !isComplete && (
                 <InterruptionBanner answer={answer} canResume={canResume} />

@@ -12,7 +12,7 @@ import type { CitationHandlers } from '@/src/components/markdown/CitationContext
 import { showErrorToast } from '@/src/components/toast/showToast';
 import { usePullToRefresh } from '@/src/hooks/usePullToRefresh';
 import { refreshThread, stopAnswer, type Question } from '@/src/stores/answerActions';
-import { useAnswerRunsStore } from '@/src/stores/useAnswerRunsStore';
+import { attachToAnswer, useAnswerRunsStore } from '@/src/stores/useAnswerRunsStore';
 import { findOpenClarification, useThreadMessages } from '@/src/stores/useMessagesStore';
 import { useThread } from '@/src/stores/useThreadsStore';
 import {
@@ -29,6 +29,7 @@ import Answer from './Answer';
 import ClarifyCard from './ClarifyCard';
 import Composer from './Composer';
 import ComposerNotice from './ComposerNotice';
+import ConnectionLostBanner from './ConnectionLostBanner';
 import MessageList, { type MessageListHandle } from './MessageList';
 import ScopeChips from './ScopeChips';
 import SuggestedQuestions from './SuggestedQuestions';
@@ -56,6 +57,10 @@ const Conversation: React.FC<ConversationProps> = ({
     const thread = useThread(threadId);
     const messages = useThreadMessages(threadId);
     const runningAnswerId = useAnswerRunsStore(({ runs }) => runs.get(threadId)?.answer.id);
+    const disconnectedAnswer = useAnswerRunsStore(({ runs }) => {
+        const run = runs.get(threadId);
+        return run?.isConnectionLost ? run.answer : undefined;
+    });
     const { send, pendingQuestion, failure, clearFailure } = useQuestionSender();
     const isBlank = isNew && messages.length === 0;
     const refresh = useThreadRefresh(threadId, !isBlank && !pendingQuestion);
@@ -149,6 +154,9 @@ const Conversation: React.FC<ConversationProps> = ({
     const idlePlaceholder = isBlank ? t('composer.question') : t('composer.followUp');
     const footer = (
         <View className="gap-1">
+            {disconnectedAnswer && (
+                <ConnectionLostBanner onResume={() => void attachToAnswer(disconnectedAnswer)} />
+            )}
             {failure ? (
                 <RetryBanner
                     error={failure.error}
