@@ -53,11 +53,11 @@ class QueueWorker(Worker):
 
 
 def get_concurrency(settings: Settings, queue: Queue) -> int:
-    # One OCR job already spreads its pages over every process.
+    # OCR jobs share one process pool; several slots keep a short scan from waiting for long ones.
     return {
         Queue.ANSWERS: 200,
         Queue.INDEXING: settings.pdf_process_count,
-        Queue.OCR: 2,
+        Queue.OCR: 6,
         Queue.GENERAL: 30,
     }[queue]
 

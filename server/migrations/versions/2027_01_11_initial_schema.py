@@ -272,6 +272,7 @@ def upgrade() -> None:
         sa.Column("file_size_bytes", sa.BigInteger(), nullable=False),
         sa.Column("original_file_key", sa.Text(), nullable=True),
         sa.Column("file_sha256", sa.Text(), nullable=True),
+        sa.Column("text_sha256", sa.Text(), nullable=True),
         sa.Column(
             "file_origin",
             sa.Enum(
@@ -306,6 +307,7 @@ def upgrade() -> None:
         sa.Column("progress", sa.Double(), nullable=True),
         sa.Column("failure_code", sa.Text(), nullable=True),
         sa.Column("ocr_pages", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("has_outdated_highlights", sa.Boolean(), nullable=False),
         sa.Column(
             "pending_step",
             sa.Enum("fetch", "index", "ocr", name="processingstep", native_enum=False, length=32),
@@ -326,6 +328,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("documents_pkey")),
     )
     op.create_index(op.f("ix_documents_file_key"), "documents", ["file_key"], unique=False)
+    op.create_index(
+        op.f("ix_documents_has_outdated_highlights"),
+        "documents",
+        ["has_outdated_highlights"],
+        unique=False,
+        postgresql_where=sa.text("has_outdated_highlights"),
+    )
     op.create_index(op.f("ix_documents_import_id"), "documents", ["import_id"], unique=False)
     op.create_index(
         op.f("ix_documents_lookup_due_at"),
@@ -612,6 +621,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("lookup_due_at IS NOT NULL AND deleted_at IS NULL"),
     )
     op.drop_index(op.f("ix_documents_import_id"), table_name="documents")
+    op.drop_index(
+        op.f("ix_documents_has_outdated_highlights"),
+        table_name="documents",
+        postgresql_where=sa.text("has_outdated_highlights"),
+    )
     op.drop_index(op.f("ix_documents_file_key"), table_name="documents")
     op.drop_table("documents")
     op.drop_index(op.f("ix_threads_user_id_sync_cursor"), table_name="threads")

@@ -3,14 +3,16 @@
 import asyncio
 import hashlib
 import re
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from pathlib import Path
 from uuid import UUID, uuid4
 
 from pincite.context import Context
 from pincite.credits.plans import ALLOWANCES
-from pincite.documents.steps import schedule_step
-from pincite.errors import InvalidInputError, TooLargeError, UnsupportedMediaError
+from pincite.documents.steps import ClaimLostError, schedule_step
+from pincite.errors import ApiError, InvalidInputError, TooLargeError, UnsupportedMediaError
 from pincite.models.document import Document, FileOrigin, ProcessingStep
 from pincite.models.user import User
 from pincite.pdf.errors import PdfError, PdfErrorCode
@@ -56,6 +58,20 @@ async def store_file(context: Context, user_id: UUID, path: Path) -> str:
     return key
 
 
+@asynccontextmanager
+async def store_unless_refused(context: Context, user_id: UUID, path: Path) -> AsyncIterator[str]:
+    """Yields the stored file's key, and deletes the file on ApiError or ClaimLostError.
+
+    After any other error the commit may have succeeded, so the file is left for the orphan sweep.
+    """
+    key = await store_file(context, user_id, path)
+    try:
+        yield key
+    except (ApiError, ClaimLostError):
+        await context.storage.delete_files(key)
+        raise
+
+
 def reserve_storage(locked_user: User, byte_count: int) -> None:
     limit_bytes = ALLOWANCES[locked_user.plan].storage_bytes
     if byte_count > 0 and locked_user.storage_bytes + byte_count > limit_bytes:
@@ -79,5 +95,6 @@ def assign_file(
     document.file_version += 1
     document.file_size_bytes, document.file_sha256 = pdf.size_bytes, pdf.sha256
     document.page_count, document.file_origin = pdf.page_count, origin
+    document.text_sha256, document.ocr_pages = None, []
     document.is_abstract_only = origin is FileOrigin.ABSTRACT
     schedule_step(document, ProcessingStep.INDEX)

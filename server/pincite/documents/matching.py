@@ -46,8 +46,8 @@ async def list_live_documents(
     return (await session.scalars(query.order_by(Document.added_at))).all()
 
 
-async def find_original(session: AsyncSession, document: Document) -> Document | None:
-    """Returns another document of the same paper: by bytes, identifier, title or file name."""
+async def list_originals(session: AsyncSession, document: Document) -> list[Document]:
+    """Returns the other documents of the same paper: by bytes, identifier, title or file name."""
     identifiers = get_identifiers(document)
     title_keys = build_title_keys(document.title, get_printed_title(document))
     file_name_keys = build_file_name_keys(fold_file_name(document.upload_file_name or ""))
@@ -61,14 +61,16 @@ async def find_original(session: AsyncSession, document: Document) -> Document |
             Document.match_keys.overlap([*title_keys, *file_name_keys]),
         ),
     )
-    for candidate in candidates:
-        if _is_same_file(document, candidate) or _is_same_identified_paper(document, candidate):
-            return candidate
+    originals = [
+        candidate
+        for candidate in candidates
+        if _is_same_file(document, candidate) or _is_same_identified_paper(document, candidate)
+    ]
     # Two entries can share a title, so only a bare PDF attaches by title or file name.
-    if document.has_bibliographic_record:
-        return None
+    if originals or document.has_bibliographic_record:
+        return originals
     entries = [candidate for candidate in candidates if _can_attach(document, candidate)]
-    return _find_single_entry(entries, title_keys) or _find_single_entry(entries, file_name_keys)
+    return _match_single_entry(entries, title_keys) or _match_single_entry(entries, file_name_keys)
 
 
 def _is_same_file(document: Document, candidate: Document) -> bool:
@@ -80,7 +82,7 @@ def _is_same_identified_paper(document: Document, candidate: Document) -> bool:
         return False
     if not (document.has_real_pdf and candidate.has_real_pdf):
         return True
-    # One of two PDFs is about to be dropped, and a supplement or a comment prints the same DOI.
+    # A comment or a correction prints the DOI of the paper that it discusses.
     return is_same_title(get_printed_title(document), get_printed_title(candidate))
 
 
@@ -89,7 +91,7 @@ def _can_attach(document: Document, entry: Document) -> bool:
     return entry.file_origin is not FileOrigin.UPLOAD and not is_other_paper
 
 
-def _find_single_entry(entries: list[Document], keys: list[str]) -> Document | None:
+def _match_single_entry(entries: list[Document], keys: list[str]) -> list[Document]:
     """A key that several entries share, such as the file name "fulltext", identifies none."""
     matches = [entry for entry in entries if not set(keys).isdisjoint(entry.match_keys)]
-    return matches[0] if len(matches) == 1 else None
+    return matches if len(matches) == 1 else []

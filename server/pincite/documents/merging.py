@@ -1,17 +1,19 @@
 """Merges two documents of one paper. The original keeps its id and gets the better file."""
 
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pincite.clock import get_current_time
-from pincite.documents.matching import find_original
+from pincite.documents.matching import list_originals
 from pincite.documents.metadata import apply_bibliographic_record, get_record, write_fields
+from pincite.documents.redundancy import is_file_redundant
 from pincite.documents.service import add_to_collections, set_edited_field
 from pincite.documents.steps import schedule_step
 from pincite.models.document import Document, FileOrigin, ProcessingStatus, ProcessingStep
-from pincite.models.highlight import Highlight
+from pincite.models.highlight import UNKNOWN_FILE_VERSION, Highlight
 from pincite.models.user import User
 from pincite.retrieval.index import delete_index
 from pincite.sync.service import mark_changed
@@ -29,6 +31,8 @@ FILE_ATTRIBUTES = (
     "original_file_key",
     "file_size_bytes",
     "file_sha256",
+    "text_sha256",
+    "ocr_pages",
     "file_origin",
     "is_abstract_only",
     "page_count",
@@ -40,26 +44,38 @@ async def merge_into_original(
     session: AsyncSession, locked_user: User, document: Document
 ) -> Document:
     """Returns the document that stands for the paper now. Pass it to `enqueue_step`."""
-    original = None if document.deleted_at else await find_original(session, document)
-    if original is None:
-        return document
+    for original in [] if document.deleted_at else await list_originals(session, document):
+        discarded, kept = sorted([document, original], key=_rank_file)
+        if await is_file_redundant(session, discarded, kept):
+            await _merge_documents(session, locked_user, original, document, kept)
+            return original
+    return document
 
-    if _rank_file(document) > _rank_file(original):
-        _swap_files(original, document)
-    if document.processing is ProcessingStatus.READY or document.file_version > 1:
+
+async def _merge_documents(
+    session: AsyncSession,
+    locked_user: User,
+    original: Document,
+    duplicate: Document,
+    kept: Document,
+) -> None:
+    """`kept` is the one of the two documents whose file the original ends up with."""
+    kept_file = (kept.id, kept.file_version)
+    if kept is duplicate:
+        _swap_files(original, duplicate)
+    if duplicate.processing is ProcessingStatus.READY or duplicate.file_version > 1:
         # Citations of the duplicate now open the original, and must be located there again.
-        original.file_version = max(original.file_version, document.file_version) + 1
-    _copy_metadata(original, document)
-    _copy_user_edits(original, document)
-    await _move_highlights(session, locked_user, original, document)
+        original.file_version = max(original.file_version, duplicate.file_version) + 1
+    _copy_metadata(original, duplicate)
+    _copy_user_edits(original, duplicate)
+    await _move_highlights(session, locked_user, original, duplicate, kept_file)
 
     # The duplicate holds the worse file, which is purged with it.
-    locked_user.storage_bytes -= document.file_size_bytes
-    document.merged_into_id = original.id
-    document.deleted_at = document.updated_at = get_current_time()
-    await delete_index(session, document.id)
-    mark_changed(locked_user, original, document)
-    return original
+    locked_user.storage_bytes -= duplicate.file_size_bytes
+    duplicate.merged_into_id = original.id
+    duplicate.deleted_at = duplicate.updated_at = get_current_time()
+    await delete_index(session, duplicate.id)
+    mark_changed(locked_user, original, duplicate)
 
 
 def _rank_file(document: Document) -> int:
@@ -95,9 +111,17 @@ def _copy_metadata(original: Document, duplicate: Document) -> None:
 
 
 async def _move_highlights(
-    session: AsyncSession, locked_user: User, original: Document, duplicate: Document
+    session: AsyncSession,
+    locked_user: User,
+    original: Document,
+    duplicate: Document,
+    kept_file: tuple[UUID, int],
 ) -> None:
-    for highlight in await session.scalars(select(Highlight).filter_by(document_id=duplicate.id)):
-        # No file has version 0, so `relocate_highlights` looks for the text again.
-        highlight.document_id, highlight.file_version = original.id, 0
+    """Highlights on `kept_file`, a document id and a file version, keep their position."""
+    query = select(Highlight).where(Highlight.document_id.in_([original.id, duplicate.id]))
+    for highlight in await session.scalars(query):
+        is_on_kept_file = (highlight.document_id, highlight.file_version) == kept_file
+        highlight.document_id = original.id
+        highlight.file_version = original.file_version if is_on_kept_file else UNKNOWN_FILE_VERSION
+        original.has_outdated_highlights |= not is_on_kept_file
         mark_changed(locked_user, highlight)

@@ -43,6 +43,9 @@ class DocumentResponse(Schema):
     processing: ProcessingStatus
     progress: float | None = Field(description="The share of pages that OCR has finished.")
     failure_code: str | None
+    unrecognized_pages: list[int] = Field(
+        default_factory=list, description="Scanned pages on which OCR failed. Retry repeats it."
+    )
     added_at: datetime
     updated_at: datetime
     deleted_at: datetime | None

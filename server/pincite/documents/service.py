@@ -110,6 +110,8 @@ def schedule_retry(document: Document) -> None:
         return
     if document.file_key is None or document.is_abstract_only:
         schedule_step(document, ProcessingStep.FETCH)
+    elif document.ocr_pages:
+        schedule_step(document, ProcessingStep.OCR)
     elif document.processing is ProcessingStatus.FAILED:
         schedule_step(document, ProcessingStep.INDEX)
 

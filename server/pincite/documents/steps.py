@@ -14,6 +14,7 @@ from uuid import UUID, uuid4
 import structlog
 from sqlalchemy import func, select, update
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pincite.context import Context
@@ -38,12 +39,21 @@ class StepDefinition:
     queue: Queue
     # The document's `processing` value while the step is pending.
     status: ProcessingStatus
+    # Keeps one user's slow steps from occupying every worker slot. None means no limit.
+    max_running_per_user: int | None = None
+
+    def has_capacity(self, running_count: int) -> bool:
+        return self.max_running_per_user is None or running_count < self.max_running_per_user
 
 
 STEP_DEFINITIONS = {
-    ProcessingStep.FETCH: StepDefinition(Queue.GENERAL, ProcessingStatus.QUEUED),
+    ProcessingStep.FETCH: StepDefinition(
+        Queue.GENERAL, ProcessingStatus.QUEUED, max_running_per_user=5
+    ),
     ProcessingStep.INDEX: StepDefinition(Queue.INDEXING, ProcessingStatus.INDEXING),
-    ProcessingStep.OCR: StepDefinition(Queue.OCR, ProcessingStatus.INDEXING),
+    ProcessingStep.OCR: StepDefinition(
+        Queue.OCR, ProcessingStatus.INDEXING, max_running_per_user=2
+    ),
 }
 
 IS_CLAIMABLE = Document.deleted_at.is_(None) & (
@@ -144,6 +154,7 @@ async def _list_open_backlogs(
         (backlog.user_id, backlog.is_imported)
         for backlog in backlogs
         if backlog.running_count < backlog.size
+        and STEP_DEFINITIONS[step].has_capacity(backlog.running_count)
         and (not backlog.is_imported or running_import_count < MAX_RUNNING_IMPORT_STEPS)
     ]
 
@@ -163,7 +174,7 @@ async def lock_claimed_document(session: AsyncSession, claimed: Document) -> tup
 async def renew_heartbeat_forever(context: Context, claimed: Document) -> None:
     while True:
         await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
-        with suppress(OperationalError):
+        with suppress(OperationalError, PoolTimeoutError):
             async with context.sessions.begin() as session:
                 await session.execute(
                     update(Document)

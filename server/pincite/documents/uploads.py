@@ -1,7 +1,5 @@
 """Adding an uploaded PDF to a library."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from pathlib import Path, PurePath
 from uuid import UUID
 
@@ -11,29 +9,14 @@ from pincite.collections.service import resolve_collection_ids
 from pincite.context import Context
 from pincite.credits.service import lock_account
 from pincite.database import find_owned
-from pincite.documents.files import CheckedPdf, assign_file, check_pdf, store_file
+from pincite.documents.files import CheckedPdf, assign_file, check_pdf, store_unless_refused
 from pincite.documents.repository import find_by_hash, get_live_document
 from pincite.documents.schemas import MAX_TITLE_LENGTH, DocumentUpload
 from pincite.documents.service import add_to_collections, build_document, set_edited_field
 from pincite.documents.steps import enqueue_step
-from pincite.errors import ApiError
 from pincite.models.document import Document, DocumentSource
 from pincite.models.user import User
 from pincite.sync.service import mark_changed
-
-
-@asynccontextmanager
-async def store_unless_refused(context: Context, user_id: UUID, path: Path) -> AsyncIterator[str]:
-    """Yields the stored file's key, and deletes the file if the block raises ApiError.
-
-    After any other error the commit may have succeeded, so the file is left for the orphan sweep.
-    """
-    key = await store_file(context, user_id, path)
-    try:
-        yield key
-    except ApiError:
-        await context.storage.delete_files(key)
-        raise
 
 
 async def create_uploaded_document(

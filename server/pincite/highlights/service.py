@@ -3,13 +3,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pincite.database import find_owned
 from pincite.documents.repository import get_merge_target
 from pincite.highlights.schemas import HighlightEdit
-from pincite.models.highlight import Highlight
+from pincite.models.highlight import UNKNOWN_FILE_VERSION, Highlight
 from pincite.models.user import User
 from pincite.sync.schemas import WriteStatus
 from pincite.sync.service import is_superseded, mark_changed
-
-# No stored file has this version, so a highlight that has it is located again by its text.
-UNKNOWN_FILE_VERSION = 0
 
 
 async def apply_highlight_edit(
@@ -30,6 +27,7 @@ async def apply_highlight_edit(
         highlight.file_version = document.file_version
     else:
         highlight.file_version = edit.file_version
+    document.has_outdated_highlights |= highlight.file_version != document.file_version
     highlight.page, highlight.quads, highlight.text = edit.page, edit.quads, edit.text
     highlight.color, highlight.note = edit.color, edit.note
     highlight.updated_at = edit.updated_at

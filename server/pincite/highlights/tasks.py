@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from pincite.context import Context
 from pincite.database import lock_user
@@ -35,7 +35,7 @@ async def relocate_highlights(context: Context) -> None:
                 User.deleted_at.is_(None),
                 Document.deleted_at.is_(None),
                 Document.processing == ProcessingStatus.READY,
-                select(Highlight).where(IS_OUTDATED).exists(),
+                Document.has_outdated_highlights,
             )
         )
     for document in documents.all():
@@ -46,7 +46,7 @@ async def relocate_document_highlights(context: Context, document: Document) -> 
     outdated_query = select(Highlight).where(IS_OUTDATED, Document.id == document.id)
     async with context.sessions() as session:
         outdated = (await session.scalars(outdated_query)).all()
-    locations = await locate_highlights(context, document, outdated)
+    locations = await locate_highlights(context, document, outdated) if outdated else []
     locations_by_cursor = {
         highlight.sync_cursor: location
         for highlight, location in zip(outdated, locations, strict=True)
@@ -61,6 +61,11 @@ async def relocate_document_highlights(context: Context, document: Document) -> 
             highlight.quads = list(map(convert_box_to_quad, location.boxes)) if location else []
             highlight.file_version = document.file_version
             mark_changed(user, highlight)
+        await session.execute(
+            update(Document)
+            .filter_by(id=document.id)
+            .values(has_outdated_highlights=select(Highlight).where(IS_OUTDATED).exists())
+        )
 
 
 async def locate_highlights(
@@ -74,4 +79,4 @@ async def locate_highlights(
             return [None] * len(highlights)
 
 
-JOBS = [Job(relocate_highlights, Queue.GENERAL, interval_seconds=300)]
+JOBS = [Job(relocate_highlights, Queue.GENERAL, interval_seconds=60)]

@@ -51,6 +51,7 @@ class Document(SyncedRecord):
             postgresql_where=text("lookup_due_at IS NOT NULL AND deleted_at IS NULL"),
         ),
         Index(None, "import_id"),
+        Index(None, "has_outdated_highlights", postgresql_where=text("has_outdated_highlights")),
     )
 
     title: Mapped[str]
@@ -99,6 +100,8 @@ class Document(SyncedRecord):
     # The file as it was received, before OCR, and its hash.
     original_file_key: Mapped[str | None] = mapped_column(index=True)
     file_sha256: Mapped[str | None]
+    # See `ExtractedDocument.text_sha256`.
+    text_sha256: Mapped[str | None]
     file_origin: Mapped[FileOrigin | None]
     is_abstract_only: Mapped[bool] = mapped_column(default=False)
     page_count: Mapped[int] = mapped_column(default=0)
@@ -108,12 +111,19 @@ class Document(SyncedRecord):
     processing: Mapped[ProcessingStatus]
     progress: Mapped[float | None]
     failure_code: Mapped[str | None]
+    # The pages that are waiting for OCR, or on which it failed.
     ocr_pages: Mapped[list[int]] = mapped_column(ARRAY(Integer), default=list)
+    # True if a highlight may refer to an earlier `file_version`.
+    has_outdated_highlights: Mapped[bool] = mapped_column(default=False)
     # The step that a worker has yet to finish, and the claim of the worker that is running it.
     pending_step: Mapped[ProcessingStep | None]
     claim_id: Mapped[UUID | None]
     heartbeat_at: Mapped[datetime | None]
     attempt_count: Mapped[int] = mapped_column(default=0)
+
+    @property
+    def unrecognized_pages(self) -> list[int]:
+        return self.ocr_pages if self.processing is ProcessingStatus.READY else []
 
     @property
     def has_real_pdf(self) -> bool:

@@ -7,6 +7,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from pincite.models.base import SyncedRecord, Timestamp, create_sync_index
 
+# No stored file has this version, so a highlight that has it is located again by its text.
+UNKNOWN_FILE_VERSION = 0
+
 
 class HighlightColor(StrEnum):
     YELLOW = "yellow"

@@ -1,5 +1,6 @@
 """Combines the pages of a PDF into its chunks, page labels and metadata."""
 
+import hashlib
 import pickle
 from dataclasses import replace
 from pathlib import Path
@@ -14,7 +15,14 @@ from pincite.pdf.normalization import build_vocabulary
 from pincite.pdf.pages import read_pages, render_thumbnail
 from pincite.pdf.paragraphs import classify_blocks, join_paragraphs
 from pincite.pdf.reading_order import order_blocks
-from pincite.pdf.types import ExtractedDocument
+from pincite.pdf.types import ChunkKind, ExtractedChunk, ExtractedDocument
+
+
+def hash_text(pages: list[Page], chunks: list[ExtractedChunk]) -> str | None:
+    text = " ".join(chunk.text for chunk in chunks if chunk.kind is not ChunkKind.FRONT_MATTER)
+    if not text or any(page.needs_ocr or page.has_annotations for page in pages):
+        return None
+    return hashlib.sha256(text.encode()).hexdigest()
 
 
 def assemble_document(path: Path, pages: list[Page]) -> ExtractedDocument:
@@ -29,13 +37,15 @@ def assemble_document(path: Path, pages: list[Page]) -> ExtractedDocument:
     with open_pdf(path) as pdf:
         metadata, front_matter = read_front_matter(pages, body, read_info(pdf))
     paragraphs = join_paragraphs(classify_blocks(items, body, set(front_matter)))
+    chunks = [build_chunk(paragraph, vocabulary) for paragraph in paragraphs]
     return ExtractedDocument(
         page_count=len(pages),
         page_labels=find_page_labels(pages),
-        chunks=[build_chunk(paragraph, vocabulary) for paragraph in paragraphs],
+        chunks=chunks,
         metadata=metadata,
         thumbnail_jpeg=b"",
         ocr_pages=[page.number for page in pages if page.needs_ocr],
+        text_sha256=hash_text(pages, chunks),
     )
 
 

@@ -74,6 +74,7 @@ class Page:
     blocks: list[Block]
     needs_ocr: bool
     has_ocr_text: bool
+    has_annotations: bool
 
     def convert_box(self, box: Box, turn_count: int) -> Box:
         """Converts points in an upright frame to fractions of the displayed page."""

@@ -1,6 +1,7 @@
 """Adds a text layer to scanned pages with OCRmyPDF, one page per call."""
 
 import math
+import time
 from collections.abc import Mapping, Sequence
 from contextlib import ExitStack
 from pathlib import Path
@@ -21,6 +22,8 @@ MIN_PHOTO_COVERAGE = 0.25
 # Tesseract runs up to three times per page: for orientation, skew and recognition.
 TESSERACT_TIMEOUT_SECONDS = 180
 TESSERACT_ANALYSIS_TIMEOUT_SECONDS = 30
+# OCRmyPDF raises nothing on a timeout. It writes this text, as it does for an empty page.
+SKIPPED_PAGE_TEXT = "[skipped page]"
 
 
 def write_page_image(page: pypdfium2.PdfPage, output_path: Path) -> None:
@@ -51,11 +54,14 @@ def recognize_page(
     """Returns a one-page PDF with the upright image of the 1-based `page` and its text."""
     input_path = work_directory / f"{page}-input.pdf"
     output_path = work_directory / f"{page}-output.pdf"
+    text_path = work_directory / f"{page}.txt"
     is_scan = write_ocr_input(source_path, page, input_path)
+    deadline = time.monotonic() + TESSERACT_TIMEOUT_SECONDS
     try:
         ocrmypdf.ocr(
             input_path,
             output_path,
+            sidecar=text_path,
             language=list(languages),
             mode="force" if is_scan else "skip",
             rotate_pages=is_scan,
@@ -72,8 +78,11 @@ def recognize_page(
             tesseract_timeout=TESSERACT_TIMEOUT_SECONDS,
             tesseract_non_ocr_timeout=TESSERACT_ANALYSIS_TIMEOUT_SECONDS,
         )
-    except (ocrmypdf.ExitCodeException, DecompressionBombError) as error:
+    except (ocrmypdf.ExitCodeException, pikepdf.PdfError, DecompressionBombError) as error:
         raise PdfError(PdfErrorCode.OCR_FAILED, f"page {page}: {error!r}") from error
+    if time.monotonic() > deadline and text_path.read_text("utf-8") == SKIPPED_PAGE_TEXT:
+        message = f"page {page}: Tesseract exceeded {TESSERACT_TIMEOUT_SECONDS} s"
+        raise PdfError(PdfErrorCode.PROCESSING_TIMEOUT, message)
     return output_path
 
 

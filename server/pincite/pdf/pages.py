@@ -5,6 +5,7 @@ from contextlib import closing
 from pathlib import Path
 
 import pypdfium2
+from pypdfium2 import raw
 
 from pincite.pdf.blocks import build_blocks
 from pincite.pdf.files import open_pdf
@@ -24,6 +25,17 @@ def find_main_turn_count(segments: list[Line]) -> int:
     for segment in segments:
         lengths[segment.turn_count] += len(segment.text)
     return lengths.index(max(lengths))
+
+
+def has_annotations(page: pypdfium2.PdfPage) -> bool:
+    """True for a highlight, a note, a drawing or any other annotation except a link."""
+    for index in range(raw.FPDFPage_GetAnnotCount(page)):
+        annotation = raw.FPDFPage_GetAnnot(page, index)
+        subtype = raw.FPDFAnnot_GetSubtype(annotation)
+        raw.FPDFPage_CloseAnnot(annotation)
+        if subtype != raw.FPDF_ANNOT_LINK:
+            return True
+    return False
 
 
 def read_page(pdf: pypdfium2.PdfDocument, index: int) -> Page:
@@ -50,6 +62,7 @@ def read_page(pdf: pypdfium2.PdfDocument, index: int) -> Page:
             blocks=blocks,
             needs_ocr=needs_ocr(page, text, blocks, has_ocr_text),
             has_ocr_text=has_ocr_text,
+            has_annotations=has_annotations(page),
         )
 
 

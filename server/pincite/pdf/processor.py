@@ -32,7 +32,8 @@ class PdfProcessor:
 
     def __init__(self, process_count: int) -> None:
         self._process_count = process_count
-        self._parser_pool = IsolatedPool(
+        # Also runs the parsers of other untrusted input: web pages and imported libraries.
+        self.parser_pool = IsolatedPool(
             process_count,
             timeout_seconds=PARSER_TIMEOUT_SECONDS,
             memory_limit_bytes=PARSER_MEMORY_LIMIT_BYTES,
@@ -47,16 +48,16 @@ class PdfProcessor:
         )
 
     def close(self) -> None:
-        self._parser_pool.close()
+        self.parser_pool.close()
         self._ocr_pool.close()
 
     async def count_pages(self, path: Path) -> int:
         """Validates the file type, the encryption and the page limit."""
-        return await self._parser_pool.run_function(files.count_pages, path)
+        return await self.parser_pool.run_function(files.count_pages, path)
 
     async def extract_document(self, path: Path) -> ExtractedDocument:
         """Reads ranges of pages in parallel, then combines them."""
-        run_function = self._parser_pool.run_function
+        run_function = self.parser_pool.run_function
         indexes = range(await self.count_pages(path))
         batch_size = math.ceil(len(indexes) / self._process_count)
         batch_size = min(max(batch_size, MIN_BATCH_PAGE_COUNT), MAX_BATCH_PAGE_COUNT)
@@ -86,31 +87,39 @@ class PdfProcessor:
         pages: Sequence[int],
         languages: Sequence[str],
         on_progress: ProgressCallback,
-    ) -> None:
-        """Writes a copy in which the 1-based `pages` are upright and have recognized text."""
-        done_count = 0
-        with tempfile.TemporaryDirectory(ignore_cleanup_errors=True) as work_directory:
+    ) -> list[int]:
+        """Writes a copy in which the 1-based `pages` are upright and have recognized text.
 
-            async def recognize_page(page: int) -> Path:
-                nonlocal done_count
-                page_path = await self._ocr_pool.run_function(
-                    ocr.recognize_page, source_path, page, languages, Path(work_directory)
-                )
-                done_count += 1
-                await on_progress(done_count, len(pages))
-                return page_path
+        Returns the pages that failed, which are copied unchanged. Raises if every page failed.
+        """
+        path_by_page: dict[int, Path] = {}
+        error_by_page: dict[int, PdfError] = {}
+        with tempfile.TemporaryDirectory(
+            prefix="pincite-", ignore_cleanup_errors=True
+        ) as work_directory:
 
-            page_paths = await map_concurrently(recognize_page, pages, self._process_count)
-            path_by_page = dict(zip(pages, page_paths, strict=True))
+            async def recognize_page(page: int) -> None:
+                try:
+                    path_by_page[page] = await self._ocr_pool.run_function(
+                        ocr.recognize_page, source_path, page, languages, Path(work_directory)
+                    )
+                except PdfError as error:
+                    error_by_page[page] = error
+                await on_progress(len(path_by_page) + len(error_by_page), len(pages))
+
+            await map_concurrently(recognize_page, pages, self._process_count)
+            if not path_by_page:
+                raise error_by_page[pages[0]]
             await self._ocr_pool.run_function(
                 ocr.replace_pages, source_path, output_path, path_by_page
             )
+        return sorted(error_by_page)
 
     async def locate_texts(
         self, path: Path, queries: Sequence[tuple[str, int]]
     ) -> list[TextLocation | None]:
         """Finds each `(text, page_hint)` on the matching page nearest to its 1-based hint."""
-        return await self._parser_pool.run_function(location.locate_texts, path, queries)
+        return await self.parser_pool.run_function(location.locate_texts, path, queries)
 
     async def typeset_article(self, article: Article) -> bytes:
-        return await self._parser_pool.run_function(typesetting.typeset_article, article)
+        return await self.parser_pool.run_function(typesetting.typeset_article, article)

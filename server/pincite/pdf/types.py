@@ -64,6 +64,9 @@ class ExtractedDocument:
     thumbnail_jpeg: bytes
     # The 1-based pages whose text is missing or unreadable.
     ocr_pages: list[int]
+    # Equal for copies that differ only in stamps and margins. None if the text does not cover
+    # the file's content: it has no text, a page that needs OCR, or a reader's annotations.
+    text_sha256: str | None
 
 
 @dataclass(frozen=True, slots=True)

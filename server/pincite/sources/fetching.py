@@ -7,7 +7,7 @@ from tempfile import TemporaryDirectory
 
 from pincite.clock import get_current_time
 from pincite.context import Context
-from pincite.documents.files import CheckedPdf, assign_file, check_pdf
+from pincite.documents.files import CheckedPdf, assign_file, check_pdf, store_unless_refused
 from pincite.documents.matching import build_title_keys
 from pincite.documents.metadata import (
     apply_bibliographic_record,
@@ -21,7 +21,6 @@ from pincite.documents.steps import (
     fail_document,
     lock_claimed_document,
 )
-from pincite.documents.uploads import store_unless_refused
 from pincite.errors import ApiError
 from pincite.integrations.paper_indexes.types import PaperRecord
 from pincite.integrations.url_fetcher import FetchError

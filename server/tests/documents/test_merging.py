@@ -1,12 +1,48 @@
 """One document per paper."""
 
+import io
+from dataclasses import replace
+
+import pikepdf
 import pytest
 
+from pincite.highlights.tasks import relocate_highlights
 from pincite.sources.lookups import run_due_lookups
 from tests.support.api import add_document, get_json, save_record, wait_until_processed
-from tests.support.sources import DOI, TITLE, build_paper_pdf, finish_import, list_live_documents
+from tests.support.pdfs import build_pdf, save_pdf
+from tests.support.sources import (
+    DOI,
+    TITLE,
+    ScriptedFetcher,
+    add_link,
+    build_paper_pdf,
+    finish_import,
+    list_live_documents,
+)
+
+PDF_URL = "https://example.org/preprint.pdf"
+QUAD = [0.1, 0.1, 0.2, 0.1, 0.2, 0.2, 0.1, 0.2]
 
 pytestmark = pytest.mark.usefixtures("workers")
+
+
+@pytest.fixture
+def services(services):
+    fetcher = ScriptedFetcher()
+    fetcher.bodies[PDF_URL] = build_paper_pdf(text="Naps improve recall in this preprint.")
+    return replace(services, sources=replace(services.sources, url_fetcher=fetcher))
+
+
+def resave_pdf(content, *annotations):
+    """Returns the same pages in other bytes."""
+    pdf = pikepdf.open(io.BytesIO(content))
+    pdf.pages[0].Annots = pikepdf.Array(annotations)
+    return save_pdf(pdf)
+
+
+async def add_highlight(client, document):
+    fields = {"page": 1, "quads": [QUAD], "text": "Naps improve recall", "color": "yellow"}
+    await save_record(client, "/highlights", documentId=document["id"], **fields)
 
 
 async def import_entry(client, fields):
@@ -18,7 +54,7 @@ async def import_entry(client, fields):
 async def test_second_copy_is_merged_into_the_first(client):
     first = await add_document(client, build_paper_pdf())
 
-    second = await add_document(client, build_paper_pdf(text="A revised copy."))
+    second = await add_document(client, resave_pdf(build_paper_pdf()))
 
     assert second["mergedIntoId"] == first["id"]
     assert (await get_json(client, "/account"))["storageBytes"] == first["fileSizeBytes"]
@@ -28,7 +64,7 @@ async def test_merge_keeps_the_collection_of_the_duplicate(client):
     await add_document(client, build_paper_pdf())
     collection = await save_record(client, "/collections", name="Thesis")
 
-    await add_document(client, build_paper_pdf(text="Revised."), collectionId=collection["id"])
+    await add_document(client, resave_pdf(build_paper_pdf()), collectionId=collection["id"])
 
     [document] = await list_live_documents(client)
     assert document["collectionIds"] == [collection["id"]]
@@ -42,6 +78,43 @@ async def test_other_title_under_the_same_doi_stays_separate(client):
     assert supplement["mergedIntoId"] is None
 
 
+async def test_upload_with_other_text_under_the_same_title_is_kept(client):
+    await add_document(client, build_paper_pdf())
+    revision = await add_document(client, build_paper_pdf(text="Naps improve recall by 12%."))
+    assert revision["deletedAt"] is None
+
+
+async def test_annotated_copy_is_kept(client):
+    await add_document(client, build_paper_pdf())
+    note = pikepdf.Dictionary(Subtype=pikepdf.Name.Text, Rect=[9, 9, 20, 20], Contents="Mine")
+    assert (await add_document(client, resave_pdf(build_paper_pdf(), note)))["deletedAt"] is None
+
+
+async def test_upload_replaces_a_download_of_the_same_paper(client):
+    download = await add_link(client, PDF_URL)
+    assert (await add_document(client, build_paper_pdf()))["mergedIntoId"] == download["id"]
+
+
+async def test_upload_does_not_replace_a_highlighted_download(client):
+    await add_highlight(client, await add_link(client, PDF_URL))
+    assert (await add_document(client, build_paper_pdf()))["mergedIntoId"] is None
+
+
+async def test_supplement_does_not_replace_the_downloaded_paper(client):
+    await add_link(client, PDF_URL)
+    text = f"https://doi.org/{DOI}\n\nThe electrodes were placed as the following table lists."
+    assert (await add_document(client, build_pdf([text], title=TITLE)))["mergedIntoId"] is None
+
+
+async def test_highlight_on_the_kept_file_stays_in_place(client, context):
+    await add_highlight(client, await add_document(client, build_paper_pdf()))
+    duplicate = await add_document(client, build_paper_pdf(doi=None))
+    await save_record(client, "/documents", id=duplicate["id"], doi=DOI)
+    await run_due_lookups(context)
+    await relocate_highlights(context)
+    assert (await get_json(client, "/highlights"))["items"][0]["quads"] == [QUAD]
+
+
 async def test_copy_of_another_user_is_not_merged(client, other_client):
     await add_document(other_client, build_paper_pdf())
 
@@ -51,16 +124,7 @@ async def test_copy_of_another_user_is_not_merged(client, other_client):
 async def test_merge_after_a_doi_edit_moves_the_highlights(client, context):
     original = await add_document(client, build_paper_pdf())
     duplicate = await add_document(client, build_paper_pdf(doi=None))
-    await save_record(
-        client,
-        "/highlights",
-        documentId=duplicate["id"],
-        page=1,
-        quads=[[0.1, 0.1, 0.2, 0.1, 0.2, 0.2, 0.1, 0.2]],
-        text="Naps improve recall.",
-        color="yellow",
-        createdAt=duplicate["addedAt"],
-    )
+    await add_highlight(client, duplicate)
     await save_record(client, "/documents", id=duplicate["id"], doi=DOI)
 
     await run_due_lookups(context)

@@ -3,11 +3,17 @@ from sqlalchemy import update
 
 from pincite.clock import get_current_time
 from pincite.documents.indexing import index_document
-from pincite.documents.steps import HEARTBEAT_TIMEOUT, ClaimLostError, claim_next_document
+from pincite.documents.steps import (
+    HEARTBEAT_TIMEOUT,
+    STEP_DEFINITIONS,
+    ClaimLostError,
+    claim_next_document,
+)
 from pincite.documents.tasks import run_index_step, run_ocr_step
 from pincite.models.document import Document, ProcessingStep
 from tests.support.api import get_json, save_record, upload_document
 from tests.support.pdfs import build_pdf, build_scanned_pdf
+from tests.support.sources import post_link
 
 TITLE = "A Short Nap Improves Recall"
 TEXT = "Participants who napped recalled more word pairs than those who stayed awake."
@@ -72,6 +78,14 @@ async def test_single_upload_goes_before_a_backlog_of_another_user(context, clie
     claimed = await claim_next_document(context, ProcessingStep.INDEX)
 
     assert str(claimed.id) == document["id"]
+
+
+async def test_links_of_one_user_do_not_take_every_worker_slot(context, client):
+    limit = STEP_DEFINITIONS[ProcessingStep.FETCH].max_running_per_user
+    for index in range(limit + 1):
+        await post_link(client, f"https://example.org/{index}")
+    claims = [await claim_next_document(context, ProcessingStep.FETCH) for _ in range(limit + 1)]
+    assert claims.count(None) == 1
 
 
 async def test_running_step_is_not_claimed_twice(context, client):

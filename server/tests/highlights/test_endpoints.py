@@ -71,3 +71,12 @@ async def test_highlight_keeps_its_text_when_the_replaced_file_lacks_it(context,
 
     [highlight] = (await get_json(client, "/highlights"))["items"]
     assert (highlight["text"], highlight["quads"]) == (TEXT, [])
+
+
+@pytest.mark.usefixtures("workers")
+async def test_highlight_made_offline_on_the_earlier_file_is_relocated(context, client):
+    document = await add_document(client, build_pdf([TEXT]))
+    await replace_file(context, client, document["id"], ["A new first page.", TEXT])
+    await save_highlight(client, document["id"], fileVersion=1)
+    await relocate_highlights(context)
+    assert (await get_json(client, "/highlights"))["items"][0]["page"] == 2

@@ -122,3 +122,8 @@ def test_identifiers_of_other_works_are_ignored(read_metadata, ending):
     metadata = read_metadata(ending=ending)
 
     assert (metadata.doi, metadata.arxiv_id) == (None, None)
+
+
+@pytest.mark.parametrize("ending", ["", "Mei Tanaka"])
+def test_title_is_found_on_a_page_with_less_other_text(extract_typst, ending):
+    assert extract_typst(f"#text(18pt)[{TITLE}]\n\n{ending}").metadata.title == TITLE

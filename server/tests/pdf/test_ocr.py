@@ -1,10 +1,12 @@
 import io
+from unittest.mock import AsyncMock
 
 import pikepdf
 import pypdfium2
 import pytest
 from PIL import Image, ImageChops
 
+from pincite.pdf import ocr
 from pincite.pdf.errors import PdfError
 from pincite.pdf.scan_detection import is_garbled
 from tests.pdf.helpers import (
@@ -21,6 +23,7 @@ from tests.support.pdfs import (
     build_pdf,
     build_scanned_pdf,
     compile_typst,
+    concatenate_pdfs,
     rasterize_pdf,
     save_pdf,
 )
@@ -29,14 +32,6 @@ QUOTE = "The nap group recalled more word pairs than the rest group after one we
 SMALL_PAGE = f"""#set page(width: 12cm, height: 9cm, margin: 15mm)
 #set text(hyphenate: false)
 {FILLER} {QUOTE} {FILLER}"""
-
-
-def concatenate_pdfs(*contents):
-    sources = [pikepdf.open(io.BytesIO(content)) for content in contents]
-    pdf = pikepdf.new()
-    for source in sources:
-        pdf.pages.extend(source.pages)
-    return save_pdf(pdf)
 
 
 def photograph_pdf(content):
@@ -155,3 +150,17 @@ async def test_huge_page_is_recognized_at_a_lower_resolution(recognize_pdf, extr
 async def test_missing_language_fails(recognize_pdf):
     with pytest.raises(PdfError, match="ocr_failed"):
         await recognize_pdf(build_blank_pdf(1, page_size=(100, 100)), languages=["zzz"])
+
+
+def test_tesseract_timeout_fails_the_page(write_pdf, tmp_path, monkeypatch):
+    monkeypatch.setattr(ocr, "TESSERACT_TIMEOUT_SECONDS", 0.001)
+    with pytest.raises(PdfError, match="processing_timeout"):
+        ocr.recognize_page(write_pdf(build_blank_pdf(1, (100, 100))), 1, ["eng"], tmp_path)
+
+
+async def test_failed_page_is_reported_and_does_not_fail_the_others(processor, write_pdf, tmp_path):
+    path, missing_page = write_pdf(build_blank_pdf(1, (100, 100))), 2
+    failed_pages = await processor.add_text_layer(
+        path, tmp_path / "recognized.pdf", [1, missing_page], ["eng"], AsyncMock()
+    )
+    assert failed_pages == [missing_page]

@@ -72,3 +72,11 @@ def rasterize_pdf(content, skew_degrees=0):
 def build_scanned_pdf(pages, title="A Study of Sleep and Memory", skew_degrees=0):
     """Like `build_pdf`, without a text layer."""
     return rasterize_pdf(build_pdf(pages, title), skew_degrees)
+
+
+def concatenate_pdfs(*contents):
+    sources = [pikepdf.open(io.BytesIO(content)) for content in contents]
+    pdf = pikepdf.new()
+    for source in sources:
+        pdf.pages.extend(source.pages)
+    return save_pdf(pdf)

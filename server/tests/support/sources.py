@@ -37,7 +37,6 @@ class ScriptedFetcher(SampleUrlFetcher):
 
 
 def build_paper_pdf(title=TITLE, text="Naps improve recall.", doi=DOI):
-    # A title is recognized by its size against the body, so the page needs more body than title.
     body = "Participants learned forty word pairs and were tested after a nap or a rest. " * 3
     paragraphs = [doi and f"https://doi.org/{doi}", text, body]
     return build_pdf(["\n\n".join(filter(None, paragraphs))], title=title)

@@ -17,6 +17,7 @@ from pincite.pdf.metadata.title import (
     choose_title,
     find_repeated_title,
     find_title,
+    measure_style_below_title,
 )
 from pincite.pdf.normalization import fold_text, normalize_word
 from pincite.pdf.types import PaperMetadata
@@ -110,6 +111,7 @@ def read_front_matter(
     """Returns the metadata, and the blocks that describe the paper instead of belonging to it."""
     info = {key: clean_info_value(value) for key, value in raw_info.items()}
     front_pages = [page for page in pages[:FRONT_PAGE_COUNT] if not page.needs_ocr]
+    body = measure_style_below_title(pages, body)
     title = find_title(front_pages, body, info["Title"])
     cover_blocks = []
     if title and (repeated_title := find_repeated_title(title, front_pages, body)):

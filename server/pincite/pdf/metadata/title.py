@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 from difflib import SequenceMatcher
 
-from pincite.pdf.headings import BodyStyle, is_standard_heading
+from pincite.pdf.headings import BodyStyle, is_standard_heading, measure_body_style
 from pincite.pdf.layout import Block, Page, are_sizes_similar, overlaps_horizontally
 from pincite.pdf.normalization import fold_text
 
@@ -12,6 +12,7 @@ MAX_TITLE_LENGTH = 400
 # A multiple of the font size.
 MAX_TITLE_LINE_GAP = 1.3
 MIN_SIMILARITY = 0.9
+MAX_BODY_FONT_SIZE = 13
 # A score is a font size relative to the body text, reduced for what a title rarely is.
 CONVINCING_SCORE = 1.1
 MIN_SCORE = 0.8
@@ -44,6 +45,20 @@ class TitleCandidate:
         text = "\n".join(line.text for block in self.blocks for line in block.lines)
         text = re.sub(r"(?<=\w-)\n", "", text).replace("\n", " ")
         return FOOTNOTE_MARK_PATTERN.sub("", LABEL_PATTERN.sub("", text))
+
+
+def measure_style_below_title(pages: list[Page], body: BodyStyle) -> BodyStyle:
+    """Returns `body`, unless the title has more characters than the body and was taken for it."""
+    blocks = [block for page in pages for block in page.blocks]
+    large_texts = [block.text for block in blocks if block.font_size > MAX_BODY_FONT_SIZE]
+    is_title_style = (
+        body.font_size > MAX_BODY_FONT_SIZE
+        and sum(map(len, large_texts)) <= MAX_TITLE_LENGTH
+        and not any(text.endswith(".") for text in large_texts)
+    )
+    if not is_title_style:
+        return body
+    return measure_body_style([block for block in blocks if block.font_size <= MAX_BODY_FONT_SIZE])
 
 
 def continues_title(above: Block, block: Block) -> bool:
