@@ -7,7 +7,7 @@ from dateutil.relativedelta import relativedelta
 
 from pincite.clock import get_current_time
 from pincite.errors import UnauthorizedError
-from pincite.integrations.id_tokens import VerifiedIdentity
+from pincite.integrations.id_tokens import Authorization, VerifiedIdentity
 from pincite.integrations.purchase_verifier import VerifiedPurchase
 from pincite.purchases.schemas import ProductId
 
@@ -43,14 +43,14 @@ class DevIdentityClient:
     revoked_tokens: list[str] = field(default_factory=list)
 
     async def verify_identity(
-        self, id_token: str, nonce: str, authorization_code: str | None
+        self, id_token: str, nonce: str, authorization: Authorization
     ) -> VerifiedIdentity:
         if not id_token.startswith(DEV_PREFIX):
             raise UnauthorizedError("invalid_id_token", f"idToken must start with {DEV_PREFIX}.")
         return VerifiedIdentity(
             subject=id_token,
             vouched_email=id_token.removeprefix(DEV_PREFIX),
-            refresh_token=authorization_code,
+            refresh_token=authorization.code,
         )
 
     async def revoke_token(self, refresh_token: str) -> None:

@@ -23,6 +23,8 @@ class Context:
     settings: Settings
     services: Services
     sessions: SessionFactory
+    # For reads only. Without a transaction, each session saves two round trips.
+    read_sessions: SessionFactory
     redis: ArqRedis
     jobs: JobQueue
     rate_limiter: RateLimiter
@@ -51,6 +53,9 @@ async def open_context(settings: Settings, services: Services) -> AsyncIterator[
             settings=settings,
             services=services,
             sessions=async_sessionmaker(engine, expire_on_commit=False),
+            read_sessions=async_sessionmaker(
+                engine.execution_options(isolation_level="AUTOCOMMIT")
+            ),
             redis=redis,
             jobs=JobQueue(redis, settings.redis_namespace),
             rate_limiter=RateLimiter(redis_pool, settings),

@@ -26,7 +26,7 @@ class Schema(BaseModel):
 class RequestSchema(Schema):
     """A JSON object from a client, with every string made storable."""
 
-    @field_validator("*")
+    @field_validator("*", mode="before")
     @classmethod
     def sanitize_strings(cls, value: object) -> object:
         if type(value) is str:

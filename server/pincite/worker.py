@@ -1,6 +1,7 @@
 """The two worker roles. Answers have a process of their own, so indexing cannot delay them."""
 
 import asyncio
+import gc
 import signal
 from contextlib import suppress
 from typing import Any
@@ -16,7 +17,6 @@ from pincite.auth.tasks import JOBS as AUTH_JOBS
 from pincite.context import Context, open_context
 from pincite.documents.tasks import JOBS as DOCUMENT_JOBS
 from pincite.highlights.tasks import JOBS as HIGHLIGHT_JOBS
-from pincite.imports.tasks import JOBS as IMPORT_JOBS
 from pincite.jobs import Job, Queue
 from pincite.retrieval.tasks import JOBS as RETRIEVAL_JOBS
 from pincite.services import Services
@@ -29,7 +29,6 @@ JOBS: list[Job] = [
     *AUTH_JOBS,
     *DOCUMENT_JOBS,
     *HIGHLIGHT_JOBS,
-    *IMPORT_JOBS,
     *RETRIEVAL_JOBS,
     *SOURCE_JOBS,
     *THREAD_JOBS,
@@ -139,6 +138,8 @@ async def serve_queue(context: Context, queue: Queue, *, is_periodic: bool = Tru
 
 async def run_worker(settings: Settings, services: Services, role: str) -> None:
     """Serves the role's queues until SIGINT or SIGTERM."""
+    # Full collections would otherwise traverse every imported module, and stall all answers.
+    gc.freeze()
     stop_event = asyncio.Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         asyncio.get_running_loop().add_signal_handler(signal_number, stop_event.set)

@@ -11,6 +11,7 @@ from pincite.auth.sessions import create_session
 from pincite.context import Context
 from pincite.credits.service import lock_account
 from pincite.errors import InvalidInputError, UnauthorizedError
+from pincite.integrations.id_tokens import Authorization
 from pincite.models.auth import Identity
 
 NONCE_LIFETIME = timedelta(minutes=10)
@@ -31,7 +32,9 @@ async def sign_in_with_id_token(context: Context, request: PlatformSignIn) -> Se
     if not await context.redis.delete(context.build_redis_key("nonce", request.nonce)):
         raise UnauthorizedError("invalid_id_token", "nonce is unknown, expired or already used.")
     verified = await client.verify_identity(
-        request.id_token, request.nonce, request.authorization_code
+        request.id_token,
+        request.nonce,
+        Authorization(request.authorization_code, request.redirect_uri),
     )
     async with context.sessions.begin() as session:
         identity = await session.scalar(

@@ -23,6 +23,9 @@ class PlatformSignIn(RequestSchema):
     id_token: str = Field(max_length=10_000)
     nonce: str = Field(min_length=1, max_length=200)
     authorization_code: str | None = Field(None, max_length=2000, description="Required by Apple.")
+    redirect_uri: str | None = Field(
+        None, max_length=2000, description="For Apple, the one sent in the authorization request."
+    )
 
 
 class SessionResponse(Schema):

@@ -42,7 +42,7 @@ async def authenticate_token(context: Context, token: str) -> AuthSession:
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("unauthorized", "The token is invalid or expired.") from error
-    async with context.sessions() as session:
+    async with context.read_sessions() as session:
         auth_session = await session.scalar(
             select(AuthSession).where(AuthSession.id == UUID(claims["sid"]))
         )

@@ -4,6 +4,7 @@ import logging
 import re
 from collections.abc import Iterator
 from itertools import islice
+from typing import NamedTuple
 
 from bibtexparser.entrypoint import parse_string
 from bibtexparser.middlewares.names import (
@@ -20,6 +21,7 @@ from pincite.integrations.paper_indexes.types import PaperRecord
 from pincite.integrations.plain_text import normalize_text, parse_year
 
 VENUE_FIELDS = ("journal", "journaltitle", "booktitle", "school", "institution", "publisher")
+INHERITED_FIELDS = (*VENUE_FIELDS, "author", "editor", "year", "date", "volume")
 # Macros that concatenate each other grow exponentially without the last two limits.
 MAX_VALUE_LENGTH = 200_000
 MAX_MACRO_LENGTH = 1000
@@ -35,11 +37,31 @@ _VERBATIM_ESCAPE = re.compile(r"\{\\([_%&#~$])(?:\{\})?\}|\\([_%&#~$])")
 logging.getLogger("bibtexparser").setLevel(logging.CRITICAL)
 
 
+class _RawEntry(NamedTuple):
+    line: int
+    key: str
+    # LaTeX values by lower-case name. None if the entry's syntax is broken.
+    fields: dict[str, str] | None
+
+
 def count_bibtex_entries(text: str) -> int:
     return len(_ENTRY_START.findall(text))
 
 
 def parse_bibtex(text: str) -> Iterator[LibraryEntry]:
+    raw_entries = list(_read_raw_entries(text))
+    fields_by_key = {entry.key.lower(): entry.fields or {} for entry in raw_entries}
+    for line, key, fields in raw_entries:
+        citation_key = normalize_text(key) or None
+        if fields is None:
+            yield LibraryEntry(line, citation_key, record=None)
+        else:
+            parent_key = fields.get("crossref", "").strip().lower()
+            inherited = _inherit_fields(fields_by_key.get(parent_key, {})) if parent_key else {}
+            yield _convert_entry(line, citation_key, inherited | fields)
+
+
+def _read_raw_entries(text: str) -> Iterator[_RawEntry]:
     # No middleware: it resolves no `#` concatenation, and decodes LaTeX even in a DOI or URL.
     library = parse_string(text, parse_stack=[])
     macros: dict[str, str] = {}
@@ -49,20 +71,26 @@ def parse_bibtex(text: str) -> Iterator[LibraryEntry]:
         content = block
         while isinstance(content, ParsingFailedBlock) and content.ignore_error_block is not None:
             content = content.ignore_error_block
-
         if isinstance(content, String):
             macros[content.key.lower()] = _resolve_value(content.value, macros)[:MAX_MACRO_LENGTH]
         elif isinstance(content, Entry):
-            yield _convert_entry(content, line, macros)
+            fields = {
+                field.key.lower(): _resolve_value(field.value, macros) for field in content.fields
+            }
+            yield _RawEntry(line, content.key, fields)
         elif isinstance(content, ParsingFailedBlock) and (
             match := _ENTRY_START.search(content.raw or "")
         ):
-            yield LibraryEntry(line, normalize_text(match[1]) or None, record=None)
+            yield _RawEntry(line, match[1], fields=None)
 
 
-def _convert_entry(entry: Entry, line: int, macros: dict[str, str]) -> LibraryEntry:
-    fields = {field.key.lower(): _resolve_value(field.value, macros) for field in entry.fields}
+def _inherit_fields(parent_fields: dict[str, str]) -> dict[str, str]:
+    """Return what an entry takes from its `crossref`. The volume's DOI and file are not its own."""
+    fields = {"booktitle": parent_fields.get("title", "")} | parent_fields
+    return {name: fields[name] for name in INHERITED_FIELDS if name in fields}
 
+
+def _convert_entry(line: int, citation_key: str | None, fields: dict[str, str]) -> LibraryEntry:
     def get_text(*names: str) -> str:
         return decode_latex(next(filter(None, map(fields.get, names)), ""))
 
@@ -93,7 +121,7 @@ def _convert_entry(entry: Entry, line: int, macros: dict[str, str]) -> LibraryEn
         landing_url=url,
     ).replace_authors(_parse_authors(fields.get("author") or fields.get("editor", "")))
     file_names = _parse_file_names(fields.get("file", ""))
-    return LibraryEntry(line, normalize_text(entry.key) or None, record, file_names)
+    return LibraryEntry(line, citation_key, record, file_names)
 
 
 def _resolve_value(raw_value: str, macros: dict[str, str]) -> str:

@@ -1,7 +1,6 @@
 """Reads an exported library file."""
 
 import io
-import time
 
 from pincite.errors import InvalidInputError, TooLargeError
 from pincite.imports.bibtex import count_bibtex_entries, parse_bibtex
@@ -10,11 +9,10 @@ from pincite.imports.ris import count_ris_records, parse_ris
 
 MAX_ENTRY_COUNT = 5000
 MAX_FILE_BYTES = 30 * 1024 * 1024
-TIMEOUT_SECONDS = 45
 
 
 def parse_library_file(content: bytes) -> list[LibraryEntry]:
-    """Return every entry of a BibTeX or RIS file, including the broken ones. CPU-bound."""
+    """Return every entry of a BibTeX or RIS file, including the broken ones."""
     try:
         text = io.TextIOWrapper(io.BytesIO(content), encoding="utf-8-sig").read()
     except UnicodeDecodeError as error:
@@ -28,14 +26,7 @@ def parse_library_file(content: bytes) -> list[LibraryEntry]:
         raise TooLargeError(
             "import_too_many_entries", f"The file has more than {MAX_ENTRY_COUNT} entries."
         )
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    entries = []
-    for entry in parse_ris(text) if ris_count > bibtex_count else parse_bibtex(text):
-        if time.monotonic() > deadline:
-            raise InvalidInputError(
-                "processing_timeout", f"Reading the file took over {TIMEOUT_SECONDS} s."
-            )
-        entries.append(entry)
+    entries = list(parse_ris(text) if ris_count > bibtex_count else parse_bibtex(text))
     if not entries:
         raise InvalidInputError("import_no_entries", "The file has no BibTeX or RIS entries.")
     return entries

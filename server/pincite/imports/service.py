@@ -12,7 +12,7 @@ from pincite.database import find_owned, lock_user
 from pincite.documents.matching import list_live_documents
 from pincite.documents.service import add_to_collections
 from pincite.documents.steps import MAX_RUNNING_IMPORT_STEPS, wake_worker
-from pincite.errors import TooLargeError
+from pincite.errors import InvalidInputError, TooLargeError
 from pincite.imports.entries import LibraryEntry
 from pincite.imports.parsing import parse_library_file
 from pincite.imports.planning import ImportPlan, plan_import
@@ -20,6 +20,7 @@ from pincite.imports.schemas import ImportUpload
 from pincite.models.document import ProcessingStep
 from pincite.models.library_import import LibraryImport
 from pincite.models.user import User
+from pincite.pdf.errors import PdfError, PdfErrorCode
 from pincite.sync.service import mark_changed
 
 MAX_LIBRARY_DOCUMENT_COUNT = 25_000
@@ -32,7 +33,7 @@ async def import_library(
     context: Context, user_id: UUID, upload: ImportUpload, path: Path, file_name: str
 ) -> tuple[LibraryImport, bool]:
     """Returns the import and whether it is new. A repeated id imports nothing."""
-    entries = await asyncio.to_thread(lambda: parse_library_file(path.read_bytes()))
+    entries = await _parse_in_child_process(context, path)
     async with context.sessions.begin() as session:
         user = await lock_user(session, user_id)
         if repeated_import := await find_owned(session, LibraryImport, user_id, upload.id):
@@ -52,6 +53,14 @@ async def import_library(
     for _ in range(MAX_RUNNING_IMPORT_STEPS):
         await wake_worker(context, ProcessingStep.FETCH)
     return library_import, True
+
+
+async def _parse_in_child_process(context: Context, path: Path) -> list[LibraryEntry]:
+    content = await asyncio.to_thread(path.read_bytes)
+    try:
+        return await context.pdf.parser_pool.run_function(parse_library_file, content)
+    except PdfError as error:
+        raise InvalidInputError(PdfErrorCode.PROCESSING_TIMEOUT, error.message) from error
 
 
 async def _plan_within_limit(

@@ -30,7 +30,7 @@ _BLOCK_TAGS = ("head", "item", "list", "p", "quote", "row", "table", "div")
 
 
 def extract_article(resource: FetchedResource) -> Article | None:
-    """Return the page's main text, or None if it has none. CPU-bound: call it in a thread."""
+    """Return the page's main text, or None if it has none. Call it in a child process."""
     if resource.media_type not in HTML_MEDIA_TYPES:
         return None
     document = trafilatura.bare_extraction(

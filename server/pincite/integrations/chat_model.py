@@ -111,9 +111,11 @@ class ChatModel:
             message = f"no chunk within {self._stall_timeout_seconds} s"
             raise ChatModelError("model_timeout", message) from error
         except openai.APIError as error:
+            # The server's own message may quote the prompt, so it must not reach the logs.
+            message = f"request failed with {type(error).__name__}"
             if CONTEXT_OVERFLOW.search(error.message):
-                raise ChatModelError("context_overflow", error.message) from error
-            raise ChatModelError("model_unavailable", error.message) from error
+                raise ChatModelError("context_overflow", message) from error
+            raise ChatModelError("model_unavailable", message) from error
         except ValueError as error:
             raise ChatModelError("model_unavailable", "chunk is not valid JSON") from error
 

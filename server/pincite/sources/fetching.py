@@ -34,7 +34,7 @@ MAX_TYPESET_AUTHOR_COUNT = 30
 
 async def fetch_document(context: Context, claimed: Document) -> None:
     known_record = await _start_fetch(context, claimed)
-    resolver = LinkResolver(context.services.sources, get_identifiers(claimed), known_record)
+    resolver = LinkResolver(context, get_identifiers(claimed), known_record)
     try:
         content = await resolver.fetch_content(claimed.url)
     except FetchError as error:

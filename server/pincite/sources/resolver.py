@@ -1,10 +1,12 @@
 """Finds the best content for a link: an open PDF, else the page's text, else the abstract."""
 
-import asyncio
 import re
+from collections.abc import Callable
 from contextlib import suppress
 from itertools import takewhile
+from typing import TypeVar
 
+from pincite.context import Context
 from pincite.documents.files import MAX_FILE_BYTES
 from pincite.integrations.articles import extract_article
 from pincite.integrations.paper_indexes.arxiv import build_arxiv_pdf_url
@@ -12,10 +14,10 @@ from pincite.integrations.paper_indexes.identifiers import PaperIdentifiers
 from pincite.integrations.paper_indexes.text import is_same_title
 from pincite.integrations.paper_indexes.types import PaperRecord
 from pincite.integrations.url_fetcher import FetchedResource, FetchError, FetchErrorCode
+from pincite.pdf.errors import PdfError
 from pincite.pdf.types import Article
 from pincite.sources.landing_pages import parse_landing_page
 from pincite.sources.lookups import look_up_identifiers
-from pincite.sources.services import SourceServices
 
 DOWNLOAD_TIMEOUT_SECONDS = 60
 MAX_PDF_URL_COUNT = 5
@@ -25,14 +27,18 @@ MIN_FULL_TEXT_LENGTH = 4000
 _REFERENCES_HEADING = re.compile(r"references|bibliography|literature cited", re.IGNORECASE)
 
 
+ParsedT = TypeVar("ParsedT")
+
+
 class LinkResolver:
     """Resolves one link. `record` grows with what the indexes and the page say about it."""
 
     def __init__(
-        self, services: SourceServices, identifiers: PaperIdentifiers, record: PaperRecord | None
+        self, context: Context, identifiers: PaperIdentifiers, record: PaperRecord | None
     ) -> None:
         self.record = record
-        self._services = services
+        self._services = context.services.sources
+        self._parser_pool = context.pdf.parser_pool
         self._identifiers = identifiers
         self._tried_pdf_urls: set[str] = set()
 
@@ -82,7 +88,7 @@ class LinkResolver:
         page = await self._fetch_url(url)
         if page.is_pdf:
             return page.body
-        paper = await asyncio.to_thread(parse_landing_page, page)
+        paper = await self._parse_page(parse_landing_page, page)
         if paper is None:
             return await self._read_article(page)
         if not self._has_matching_title(paper):
@@ -95,14 +101,14 @@ class LinkResolver:
         if pdf := await self._download_open_pdf():
             return pdf
         # A page that offers a PDF and then refuses it is a paywall, however much text it shows.
-        article = None if paper.pdf_urls else await asyncio.to_thread(extract_article, page)
+        article = None if paper.pdf_urls else await self._parse_page(extract_article, page)
         return article if article and _is_full_text(article) else None
 
     async def _read_article(self, page: FetchedResource) -> Article | None:
         # A paper's page without tags, or HTML in place of a PDF, is a sign-in or consent page.
         if self._identifiers or page.url.partition("?")[0].lower().endswith(".pdf"):
             return None
-        article = await asyncio.to_thread(extract_article, page)
+        article = await self._parse_page(extract_article, page)
         if article is None:
             return None
         record = PaperRecord(
@@ -112,6 +118,14 @@ class LinkResolver:
             return None
         self.record = self.record.merge(record) if self.record else record
         return article
+
+    async def _parse_page(
+        self, parse: Callable[[FetchedResource], ParsedT | None], page: FetchedResource
+    ) -> ParsedT | None:
+        """A page that exceeds the parser's time or memory limit has no content."""
+        with suppress(PdfError):
+            return await self._parser_pool.run_function(parse, page)
+        return None
 
     def _has_matching_title(self, paper: PaperRecord) -> bool:
         return self.record is None or is_same_title(self.record.title, paper.title)

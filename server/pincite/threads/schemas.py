@@ -15,8 +15,7 @@ MAX_TITLE_LENGTH = 200
 MAX_QUESTION_LENGTH = 4000
 
 EngineKind = Literal["extractive", "model"]
-# The pattern requires a character that is left after whitespace and NUL are removed.
-VisibleText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"[^\s\x00]")]
+VisibleText = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1)]
 Title = Annotated[VisibleText, Field(max_length=MAX_TITLE_LENGTH)]
 Question = Annotated[VisibleText, Field(max_length=MAX_QUESTION_LENGTH)]
 

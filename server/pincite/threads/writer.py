@@ -30,7 +30,7 @@ class AnswerWriter:
 
     async def write_answer(self) -> Clarification | None:
         """Writes the answer, or returns the question that the user must answer first."""
-        async with self._context.sessions() as session:
+        async with self._context.read_sessions() as session:
             request = await load_request(session, self._answer)
             scope = await resolve_scope(session, self._answer, request)
             if isinstance(scope, Clarification):
@@ -48,11 +48,11 @@ class AnswerWriter:
             passage_count=0,
             failed_sources=[],
         )
-        corpus = LibraryCorpus(self._context.sessions, self._answer.user_id, scope)
+        corpus = LibraryCorpus(self._context.read_sessions, self._answer.user_id, scope)
         retriever = Retriever(corpus, self._context.services.embedder)
         if scope.web:
             await self._report_progress(AnswerStage.SEARCHING_WEB, search)
-            findings = await search_web(self._context.services.sources, build_web_query(request))
+            findings = await search_web(self._context, build_web_query(request))
             retriever.add_web_pages(findings.pages)
             search.web_page_count = len(findings.pages)
             search.failed_sources = findings.failed_sources
@@ -67,7 +67,7 @@ class AnswerWriter:
         search: SearchSummary,
     ) -> None:
         async def verify_claim(claim: CitationClaim) -> Citation | None:
-            async with self._context.sessions() as session:
+            async with self._context.read_sessions() as session:
                 return await verify_citation(
                     session,
                     claim,

@@ -41,8 +41,8 @@ async def identity_server():
         return KeySet([server.key]).as_dict(private=False)
 
     @app.post("/auth/token")
-    async def exchange_code(code: Annotated[str, Form()]):
-        if code != "valid-code":
+    async def exchange_code(code: Annotated[str, Form()], redirect_uri: Annotated[str, Form()]):
+        if (code, redirect_uri) != ("valid-code", "https://api.example.org/auth/apple/callback"):
             return JSONResponse({"error": "invalid_grant"}, 400)
         return {"refresh_token": "refresh-1"}
 

@@ -35,6 +35,7 @@ def build_request(anonymous_client, identity_server):
             "nonce": nonce,
             "idToken": identity_server.sign_token(**CLAIMS[provider] | defaults | claims),
             "authorizationCode": "valid-code",
+            "redirectUri": "https://api.example.org/auth/apple/callback",
         }
 
     return build_request
@@ -82,6 +83,15 @@ async def test_rotated_key_is_fetched(anonymous_client, build_request, identity_
     identity_server.rotate_key()
 
     assert (await post_sign_in(anonymous_client, await build_request("google"))).status_code == 200
+
+
+async def test_missing_key_set_is_an_outage_and_not_a_bad_token(
+    anonymous_client, build_request, identity_server, services
+):
+    google = GoogleClient(["ios-client"], f"{identity_server.url}/missing")
+    services.identity_clients[IdentityProvider.GOOGLE] = google
+
+    assert (await post_sign_in(anonymous_client, await build_request("google"))).status_code == 503
 
 
 async def test_nonce_is_single_use(anonymous_client, build_request):

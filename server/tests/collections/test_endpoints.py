@@ -58,3 +58,7 @@ async def test_deletion_removes_documents_from_the_collection(client):
     await save_collection(client, "Thesis", id=collection["id"], deletedAt=format_time())
 
     assert (await get_json(client, f"/documents/{document['id']}"))["collectionIds"] == []
+
+
+async def test_name_of_only_a_nul_character_is_rejected(client):
+    assert (await save_record(client, "/collections", name="\0"))["status"] == "rejected"

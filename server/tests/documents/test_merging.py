@@ -21,6 +21,7 @@ from tests.support.sources import (
 )
 
 PDF_URL = "https://example.org/preprint.pdf"
+FINDING = "Spindle density during slow sleep predicted retention one week later in young adults."
 QUAD = [0.1, 0.1, 0.2, 0.1, 0.2, 0.2, 0.1, 0.2]
 
 pytestmark = pytest.mark.usefixtures("workers")
@@ -29,7 +30,7 @@ pytestmark = pytest.mark.usefixtures("workers")
 @pytest.fixture
 def services(services):
     fetcher = ScriptedFetcher()
-    fetcher.bodies[PDF_URL] = build_paper_pdf(text="Naps improve recall in this preprint.")
+    fetcher.bodies[PDF_URL] = build_paper_pdf(text=f"{FINDING} This is a preprint.")
     return replace(services, sources=replace(services.sources, url_fetcher=fetcher))
 
 
@@ -92,12 +93,13 @@ async def test_annotated_copy_is_kept(client):
 
 async def test_upload_replaces_a_download_of_the_same_paper(client):
     download = await add_link(client, PDF_URL)
-    assert (await add_document(client, build_paper_pdf()))["mergedIntoId"] == download["id"]
+    upload = await add_document(client, build_paper_pdf(text=FINDING))
+    assert upload["mergedIntoId"] == download["id"]
 
 
 async def test_upload_does_not_replace_a_highlighted_download(client):
     await add_highlight(client, await add_link(client, PDF_URL))
-    assert (await add_document(client, build_paper_pdf()))["mergedIntoId"] is None
+    assert (await add_document(client, build_paper_pdf(text=FINDING)))["mergedIntoId"] is None
 
 
 async def test_supplement_does_not_replace_the_downloaded_paper(client):

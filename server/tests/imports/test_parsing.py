@@ -6,6 +6,10 @@ from pincite.imports.bibtex import MAX_MACRO_LENGTH
 from pincite.imports.parsing import MAX_ENTRY_COUNT, parse_library_file
 
 RIS_RECORD = "TY  - JOUR\nTI  - Sleep\nER  - \n"
+CROSSREF_ENTRIES = """
+@inproceedings{naps, title = {Naps}, crossref = {Sleep20}}
+@proceedings{sleep20, title = {Proceedings of Sleep}, year = 2020, doi = {10.5555/volume}}
+"""
 
 
 def parse_text(text):
@@ -75,6 +79,15 @@ def test_bibtex_file_name_is_read(value):
     assert parse_bibtex_fields(f"file = {{{value}}}").file_names == [
         fold_file_name("García 2019.pdf")
     ]
+
+
+def test_bibtex_entry_takes_its_venue_and_year_from_its_crossref():
+    record = parse_text(CROSSREF_ENTRIES)[0].record
+    assert (record.title, record.venue, record.year) == ("Naps", "Proceedings of Sleep", 2020)
+
+
+def test_bibtex_entry_does_not_take_the_doi_of_its_crossref():
+    assert parse_text(CROSSREF_ENTRIES)[0].record.identifiers.doi is None
 
 
 def test_bibtex_macros_are_concatenated():

@@ -80,3 +80,10 @@ async def test_raises_error_with_code(complete, reply, expected_code):
         await complete(reply)
 
     assert raised.value.code == expected_code
+
+
+async def test_error_does_not_repeat_a_prompt_that_the_server_quotes(complete):
+    with pytest.raises(ChatModelError) as raised:
+        await complete(create_error_reply(400, "invalid input: Question"))
+
+    assert "Question" not in str(raised.value)

@@ -93,14 +93,31 @@ async def test_web_is_not_searched_when_off(client, worker):
     assert (answer["citations"], answer["search"]["failedSources"]) == ([], [])
 
 
-async def test_failing_web_search_is_reported():
-    assert "Web search" in (await search_web(create_sources([], None), "space")).failed_sources
+async def search_sources(context, sources):
+    services = replace(context.services, sources=sources)
+    return await search_web(replace(context, services=services), "space")
 
 
-async def test_retracted_paper_is_not_read():
+async def test_failing_web_search_is_reported(context):
+    assert "Web search" in (await search_sources(context, create_sources([], None))).failed_sources
+
+
+async def test_retracted_paper_is_not_read(context):
     sources = create_sources([replace(PAPER, is_retracted=True)], [])
+    assert (await search_sources(context, sources)).pages == []
 
-    assert (await search_web(sources, "space")).pages == []
+
+async def test_page_that_exceeds_the_parse_timeout_is_reported(context, monkeypatch):
+    monkeypatch.setattr("pincite.threads.web.PARSE_TIMEOUT_SECONDS", 0)
+    findings = await search_sources(context, create_sources([], [ARTICLE_URL]))
+    assert "example.org" in findings.failed_sources
+
+
+@pytest.mark.parametrize("template", ["> {}\n\n", "“{}” "])
+def test_query_omits_a_selection_quoted_from_a_paper(template):
+    selection = template.format("Our unpublished compound protected every animal.")
+    question = f"{selection}Do tardigrades survive space?"
+    assert build_web_query(AnswerRequest(question)) == "tardigrades survive space"
 
 
 def test_follow_up_query_adds_earlier_question_but_not_its_answer():

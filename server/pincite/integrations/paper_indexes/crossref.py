@@ -13,7 +13,10 @@ from pincite.integrations.paper_indexes.types import PaperRecord
 from pincite.integrations.plain_text import strip_markup
 
 API_URL = "https://api.crossref.org/works"
-SELECTED_FIELDS = "DOI,title,subtitle,author,issued,container-title,volume,page,abstract,updated-by"
+SELECTED_FIELDS = (
+    "DOI,title,subtitle,author,issued,container-title,volume,page,article-number,abstract,"
+    "updated-by"
+)
 
 
 class _Author(BaseModel):

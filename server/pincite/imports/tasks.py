@@ -1,3 +1,0 @@
-from pincite.jobs import Job
-
-JOBS: list[Job] = []
