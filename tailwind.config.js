@@ -27,7 +27,6 @@ module.exports = {
         },
         // Only font sizes are in rem, so the root font size scales text as the system setting does.
         spacing: mapValues(defaultTheme.spacing, convertRemToPixels),
-        fontFamily: fontFamilies,
         fontSize: {
             caption: defineFontSize(11.5, 16),
             secondary: defineFontSize(13, 18),
@@ -41,6 +40,8 @@ module.exports = {
             display: defineFontSize(32, 40),
         },
         extend: {
+            // In `extend`, or NativeWind's preset replaces `sans` and `serif` with system fonts.
+            fontFamily: fontFamilies,
             borderRadius: { chip: '6px', control: '10px', card: '12px', sheet: '20px' },
             boxShadow: { float: `0 4px 16px ${palettes.light.scrim}33` },
             maxWidth: { column: '680px', dialog: '400px' },

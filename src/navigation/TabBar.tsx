@@ -42,7 +42,7 @@ const TabBar: React.FC<BottomTabBarProps> = ({ state, navigation, insets }) => {
                             aria-label={t(`tabs.${name}`)}
                             aria-selected={isActive}
                             onPress={() => handlePress(route)}
-                            className={`-mt-px min-h-[54px] grow basis-auto items-center gap-0.5 border-t-2 pb-1 pt-1.5 active:opacity-60 min-w-[22%] ${isActive ? 'border-primary' : 'border-transparent'}`}
+                            className={`-mt-px min-h-[54px] grow items-center gap-0.5 border-t-2 pb-1 pt-1.5 active:opacity-60 min-w-[22%] ${isActive ? 'border-primary' : 'border-transparent'}`}
                         >
                             <Icon
                                 name={TAB_ICONS[name][isActive ? 'active' : 'inactive']}
