@@ -1,0 +1,1 @@
+"""Engines that write answers, and the verification of their citations."""

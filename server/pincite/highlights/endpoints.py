@@ -1,9 +1,11 @@
+from functools import partial
+
 from fastapi import APIRouter
 
 from pincite.auth.dependencies import CurrentUserId
 from pincite.dependencies import DatabaseSession
 from pincite.highlights.schemas import HighlightEdit, HighlightResponse
-from pincite.highlights.service import apply_highlight_edit
+from pincite.highlights.service import apply_highlight_edit, has_highlight_capacity
 from pincite.models.highlight import Highlight
 from pincite.sync.schemas import BatchResult, ChangePage, Cursor, EditBatch
 from pincite.sync.service import list_changes, save_edits
@@ -22,6 +24,6 @@ async def list_highlights(
 async def save_highlights(
     body: EditBatch[HighlightEdit], user_id: CurrentUserId, session: DatabaseSession
 ) -> BatchResult[HighlightResponse]:
-    return await save_edits(
-        session, Highlight, HighlightResponse, user_id, body.items, apply_highlight_edit
-    )
+    can_create = await has_highlight_capacity(session, user_id)
+    apply_edit = partial(apply_highlight_edit, can_create=can_create)
+    return await save_edits(session, Highlight, HighlightResponse, user_id, body.items, apply_edit)

@@ -1,16 +1,28 @@
+from uuid import UUID
+
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pincite.database import find_owned
 from pincite.documents.repository import get_merge_target
+from pincite.errors import InvalidInputError
 from pincite.highlights.schemas import HighlightEdit
 from pincite.models.highlight import UNKNOWN_FILE_VERSION, Highlight
 from pincite.models.user import User
 from pincite.sync.schemas import WriteStatus
 from pincite.sync.service import is_superseded, mark_changed
 
+MAX_HIGHLIGHT_COUNT = 100_000
+
+
+async def has_highlight_capacity(session: AsyncSession, user_id: UUID) -> bool:
+    """Checked once for a batch, so an account can exceed the limit by less than one batch."""
+    query = select(func.count()).where(Highlight.user_id == user_id, Highlight.deleted_at.is_(None))
+    return (await session.execute(query)).scalar_one() < MAX_HIGHLIGHT_COUNT
+
 
 async def apply_highlight_edit(
-    session: AsyncSession, user: User, edit: HighlightEdit
+    session: AsyncSession, user: User, edit: HighlightEdit, *, can_create: bool
 ) -> WriteStatus:
     highlight = await find_owned(session, Highlight, user.id, edit.id)
     if is_superseded(edit, highlight):
@@ -18,6 +30,9 @@ async def apply_highlight_edit(
     document = await get_merge_target(session, user.id, edit.document_id)
 
     if highlight is None:
+        if not can_create:
+            reason = f"An account holds at most {MAX_HIGHLIGHT_COUNT} highlights."
+            raise InvalidInputError("too_many_highlights", reason)
         created_at = min(edit.created_at or edit.updated_at, edit.updated_at)
         highlight = Highlight(id=edit.id, user_id=user.id, created_at=created_at)
     highlight.document_id = document.id

@@ -72,9 +72,10 @@ async def locate_highlights(
     context: Context, document: Document, highlights: Sequence[Highlight]
 ) -> list[TextLocation | None]:
     assert document.file_key
+    queries = [(highlight.text, highlight.page) for highlight in highlights]
     async with context.storage.download_file(document.file_key) as path:
         try:
-            return await context.pdf.locate_texts(path, [(h.text, h.page) for h in highlights])
+            return await context.pdf.locate_texts(path, queries)
         except PdfError:
             return [None] * len(highlights)
 

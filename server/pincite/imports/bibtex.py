@@ -125,7 +125,7 @@ def _convert_entry(line: int, citation_key: str | None, fields: dict[str, str]) 
 
 
 def _resolve_value(raw_value: str, macros: dict[str, str]) -> str:
-    """Join the parts of `"Proc. " # acl # {2020}`, removing delimiters and expanding macros."""
+    """Joins the parts of `"Proc. " # acl # {2020}`, removing delimiters and expanding macros."""
     parts = (
         part.strip() for part in islice(_split_concatenation(raw_value), MAX_CONCATENATED_PARTS)
     )
@@ -163,7 +163,7 @@ def _parse_author(name: str) -> CslName:
 
 
 def _parse_file_names(value: str) -> list[str]:
-    """Read `description:path:type;…`, where a path may have escaped Windows separators."""
+    """Reads `description:path:type;…`, where a path may have escaped Windows separators."""
     parts = re.split("[:;]", value.replace("\\\\", "/").replace(r"$\backslash$", "/"))
     paths = [part for part in parts if part.lower().endswith(".pdf")]
     # Mendeley encodes accents in LaTeX, inside braces. Elsewhere a backslash separates directories.

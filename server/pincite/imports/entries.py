@@ -19,7 +19,7 @@ class LibraryEntry:
 
 
 def read_locations(doi_text: str, references: list[str]) -> tuple[PaperIdentifiers, str | None]:
-    """Return an entry's identifiers and first URL. `references` are URLs or identifier texts."""
+    """Returns an entry's identifiers and first URL. `references` are URLs or identifier texts."""
     identifiers = PaperIdentifiers.from_doi(doi_text)
     links = [link for link in map(parse_link, filter(None, references)) if link]
     for link in links:

@@ -12,7 +12,7 @@ MAX_FILE_BYTES = 30 * 1024 * 1024
 
 
 def parse_library_file(content: bytes) -> list[LibraryEntry]:
-    """Return every entry of a BibTeX or RIS file, including the broken ones."""
+    """Returns every entry of a BibTeX or RIS file, including the broken ones."""
     try:
         text = io.TextIOWrapper(io.BytesIO(content), encoding="utf-8-sig").read()
     except UnicodeDecodeError as error:

@@ -44,7 +44,7 @@ def count_ris_records(text: str) -> int:
 
 
 def parse_ris(text: str) -> Iterator[LibraryEntry]:
-    """Parse each record alone, because rispy merges a record without `ER` into the next one."""
+    """Parses each record alone, because rispy merges a record without `ER` into the next one."""
     lines = text.split("\n")
     start_indexes = [index for index, line in enumerate(lines) if _RECORD_START.match(line)]
     for start_index, end_index in pairwise([*start_indexes, len(lines)]):

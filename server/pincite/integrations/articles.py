@@ -30,7 +30,7 @@ _BLOCK_TAGS = ("head", "item", "list", "p", "quote", "row", "table", "div")
 
 
 def extract_article(resource: FetchedResource) -> Article | None:
-    """Return the page's main text, or None if it has none. Call it in a child process."""
+    """Returns the page's main text, or None if it has none. Call it in a child process."""
     if resource.media_type not in HTML_MEDIA_TYPES:
         return None
     document = trafilatura.bare_extraction(
@@ -66,7 +66,7 @@ def _is_article_text(text: str) -> bool:
 def _collect_blocks(
     element: _Element, parent_kind: BlockKind = "paragraph"
 ) -> Iterator[ArticleBlock]:
-    """Yield the blocks of trafilatura's XML tree in reading order. A table row is one block."""
+    """Yields the blocks of trafilatura's XML tree in reading order. A table row is one block."""
     kind = _BLOCK_KINDS.get(element.tag, parent_kind)
     if element.tag == "row":
         cell_texts = (normalize_text(_get_inline_text(cell)) for cell in element)

@@ -22,17 +22,17 @@ _YEAR = re.compile(r"(?<!\d)(?:1[5-9]|20)\d\d(?!\d)")
 
 
 def normalize_text(text: str) -> str:
-    """Return `text` on one line, in NFC and without unprintable characters."""
+    """Returns `text` on one line, in NFC and without unprintable characters."""
     return " ".join(unicodedata.normalize("NFC", _UNPRINTABLE.sub(" ", text)).split())
 
 
 def format_script(text: str, *, is_superscript: bool) -> str:
-    """Write a superscript or subscript in Unicode, so that 10⁶ does not become 106."""
+    """Writes a superscript or subscript in Unicode, so that 10⁶ does not become 106."""
     return text.translate(SUPERSCRIPTS if is_superscript else SUBSCRIPTS)
 
 
 def strip_markup(markup: str) -> str:
-    """Return the text of a title or abstract that may contain HTML or JATS tags."""
+    """Returns the text of a title or abstract that may contain HTML or JATS tags."""
     text = _SCRIPT_ELEMENT.sub(
         lambda match: format_script(match[2], is_superscript=match[1].lower() == "sup"),
         normalize_text(html.unescape(markup)),

@@ -58,7 +58,7 @@ class UrlFetcher(Protocol):
         max_pdf_bytes: int = DEFAULT_MAX_PDF_BYTES,
         timeout_seconds: float = DEFAULT_TIMEOUT_SECONDS,
     ) -> FetchedResource:
-        """Return the decompressed body of `url`, or raise FetchError.
+        """Returns the decompressed body of `url`, or raises FetchError.
 
         A body that is not a PDF is limited to MAX_PAGE_BYTES. `timeout_seconds` covers
         name resolution, every redirect and the download.
@@ -99,7 +99,7 @@ class HttpUrlFetcher:
 async def _follow_redirects(
     client: httpx2.AsyncClient, url: str, max_pdf_bytes: int
 ) -> FetchedResource:
-    """Follow redirects without reading their bodies, which httpx2 would buffer unbounded."""
+    """Follows redirects without reading their bodies, which httpx2 would buffer unbounded."""
     request = client.build_request("GET", url)
     for _ in range(MAX_REDIRECTS + 1):
         response = await client.send(request, stream=True)

@@ -28,7 +28,7 @@ class WebSearchResult:
 
 class WebSearch(Protocol):
     async def search_web(self, query: str, limit: int) -> list[WebSearchResult]:
-        """Return at most `limit` results, best first, or raise WebSearchError."""
+        """Returns at most `limit` results, best first, or raises WebSearchError."""
 
 
 class _Result(BaseModel):

@@ -117,7 +117,7 @@ def parse_heading(block: Block, body: BodyStyle) -> Heading | None:
     return Heading(title, number, get_level(number, title, is_standard), prominence)
 
 
-def encloses(outer: Heading, inner: Heading) -> bool:
+def is_subsection_of(inner: Heading, outer: Heading) -> bool:
     if outer.has_name(ABSTRACT_NAMES) or outer.has_name(REFERENCE_NAMES):
         return False
     if outer.level and inner.level:
@@ -142,6 +142,6 @@ def open_section(open_headings: list[Heading], heading: Heading, is_stacked: boo
         if remaining and remaining[-1].prominence == parent.prominence and not remaining[-1].number:
             remaining.pop()
         return [*remaining, replace(parent, has_subsections=True), heading]
-    while remaining and not encloses(remaining[-1], heading):
+    while remaining and not is_subsection_of(heading, remaining[-1]):
         remaining.pop()
     return [*remaining, heading]

@@ -1,0 +1,1 @@
+"""Links, paper search and metadata lookups."""

@@ -36,7 +36,7 @@ class _MetaTags:
                 self._values_by_name[name.lower()].append(value)
 
     def get_values(self, *names: str) -> list[str]:
-        """Return the values of the first of `names` that the page has."""
+        """Returns the values of the first of `names` that the page has."""
         return next(filter(None, map(self._values_by_name.get, names)), [])
 
     def get_value(self, *names: str) -> str:
@@ -44,7 +44,7 @@ class _MetaTags:
 
 
 def parse_landing_page(page: FetchedResource) -> PaperRecord | None:
-    """Return the paper that `page` describes, or None for an ordinary page."""
+    """Returns the paper that `page` describes, or None for an ordinary page."""
     tags = _MetaTags(page)
     identifiers = _read_identifiers(tags)
     title = strip_markup(tags.get_value(*TITLE_TAGS))

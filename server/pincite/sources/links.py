@@ -42,7 +42,7 @@ class Link:
 
 
 def parse_link(pasted_text: str) -> Link | None:
-    """Return the first link or identifier in `pasted_text`, or None. Makes no request."""
+    """Returns the first link or identifier in `pasted_text`, or None. Makes no request."""
     text = normalize_text(_INVISIBLE.sub("", pasted_text[:MAX_PASTED_TEXT_LENGTH]))
     bare_text = strip_trailing_punctuation(text.lstrip("<([\"'“‘«"))
     if _SPACED_PDF_URL.fullmatch(bare_text):
@@ -69,7 +69,7 @@ def _parse_url(url_text: str) -> Link | None:
 
 
 def _read_registry_url(host: str, path: str) -> PaperIdentifiers:
-    """Return the identifier in a URL of doi.org, arXiv, PubMed or PubMed Central."""
+    """Returns the identifier in a URL of doi.org, arXiv, PubMed or PubMed Central."""
     if host in DOI_RESOLVER_HOSTS:
         return PaperIdentifiers.from_doi(path)
     if f".{host}".endswith(ARXIV_HOST_SUFFIXES):

@@ -106,7 +106,7 @@ class EventLog:
         timeout_ms = round(1000 * timeout_seconds)
         return bool(await self._redis.xread({self._key: LAST_EVENT_ENTRY_ID}, block=timeout_ms))
 
-    async def seal(self) -> None:
+    async def seal_stream(self) -> None:
         with suppress(ResponseError):
             await self._redis.xadd(self._key, {"marker": "seal"}, id=SEAL_ENTRY_ID)
         await self._redis.expire(self._key, RETENTION_SECONDS)

@@ -113,7 +113,7 @@ async def end_run(context: Context, key: RunKey) -> AsyncIterator[SealedRun | No
             return
         # Without Redis, the last checkpoint is all that is known.
         with suppress(RedisError):
-            await event_log.seal()
+            await event_log.seal_stream()
             _apply_events(message, await event_log.list_events(message.event_count))
         yield SealedRun(session, user, message)
     await event_log.announce_end()

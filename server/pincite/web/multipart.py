@@ -56,8 +56,9 @@ async def receive_file(
             file = form.get("file")
             if not isinstance(file, UploadFile):
                 raise InvalidInputError("invalid_request", "file: expected a multipart file part.")
+            values = {name: value for name, value in form.items() if value != ""}
             try:
-                fields = fields_type.model_validate({k: v for k, v in form.items() if v != ""})
+                fields = fields_type.model_validate(values)
             except ValidationError as error:
                 raise create_validation_error(error.errors()) from error
             with path.open("wb") as output:

@@ -3,7 +3,7 @@ import shutil
 from dev.sample_papers import build_sample_pdf
 from tests.deployment.consistency import find_violations
 from tests.deployment.processes import find_postgres_program
-from tests.support.answers import ask
+from tests.support.answers import ask_question
 from tests.support.api import add_document
 
 
@@ -31,5 +31,7 @@ async def test_restored_backup_serves_the_library_again(cluster):
     await cluster.wait_until_ready()
 
     assert (await client.get(f"/documents/{document['id']}/file")).content == pdf
-    assert (await ask(client, "How many participants took part in the trial?"))["citations"]
+    assert (await ask_question(client, "How many participants took part in the trial?"))[
+        "citations"
+    ]
     assert await find_violations(cluster) == []

@@ -4,7 +4,13 @@ import json
 import pytest
 
 from dev.sample_papers import build_sample_pdf
-from tests.support.answers import ask, create_thread, open_question, open_stream, read_until
+from tests.support.answers import (
+    ask_question,
+    create_thread,
+    open_question,
+    open_stream,
+    read_until,
+)
 from tests.support.api import add_document, create_id, get_json
 
 QUESTION = "How many participants took part in the trial?"
@@ -18,7 +24,7 @@ async def client(production_cluster):
 
 
 async def test_signed_in_user_gets_a_cited_answer_from_an_upload(client):
-    assert (await ask(client, QUESTION))["citations"]
+    assert (await ask_question(client, QUESTION))["citations"]
 
 
 async def test_dev_routes_do_not_exist(client):
@@ -54,7 +60,7 @@ async def test_every_worker_takes_a_share_of_the_load(production_cluster):
 
     await asyncio.gather(*[add_document(client) for _ in range(20)])
     for _ in range(30):
-        await ask(client, "What is the unique identifier?")
+        await ask_question(client, "What is the unique identifier?")
 
     names = ["answers-0", "answers-1", "indexing-0", "indexing-1"]
     logs = {name: production_cluster.servers[name].read_log() for name in names}
@@ -62,7 +68,7 @@ async def test_every_worker_takes_a_share_of_the_load(production_cluster):
 
 
 async def test_logs_are_json_without_user_data(production_cluster, client):
-    await ask(client, QUESTION)
+    await ask_question(client, QUESTION)
     token = client.headers["Authorization"].removeprefix("Bearer ")
 
     names = [name for name in production_cluster.servers if name not in ("postgres", "redis")]

@@ -9,7 +9,13 @@ from tests.deployment.cluster import API_WITH_PURCHASES, wait_for_url
 from tests.deployment.consistency import find_violations
 from tests.deployment.workload import QUESTION, Workload
 from tests.pdf.helpers import build_stream_pdf
-from tests.support.answers import create_thread, get_balance, open_question, read_until, resume
+from tests.support.answers import (
+    create_thread,
+    get_balance,
+    open_question,
+    read_until,
+    resume_answer,
+)
 from tests.support.api import (
     add_document,
     create_id,
@@ -88,7 +94,7 @@ async def test_answer_from_a_stalled_model_is_free_and_can_be_resumed(cluster):
         stalled = (await read_until(events, "done"))[-1].data
     balance_after_stall = await get_balance(client)
     model_process.send_signal(signal.SIGCONT)
-    resumed = (await resume(client, stalled["id"]))[-1].data
+    resumed = (await resume_answer(client, stalled["id"]))[-1].data
 
     assert (stalled["errorCode"], balance_after_stall) == ("model_timeout", 100)
     assert resumed["status"] == "complete"

@@ -80,3 +80,11 @@ async def test_highlight_made_offline_on_the_earlier_file_is_relocated(context, 
     await save_highlight(client, document["id"], fileVersion=1)
     await relocate_highlights(context)
     assert (await get_json(client, "/highlights"))["items"][0]["page"] == 2
+
+
+async def test_highlight_beyond_the_limit_is_rejected(client, monkeypatch):
+    monkeypatch.setattr("pincite.highlights.service.MAX_HIGHLIGHT_COUNT", 1)
+    document = await upload_document(client)
+    await save_highlight(client, document["id"])
+
+    assert (await save_highlight(client, document["id"]))["error"]["code"] == "too_many_highlights"

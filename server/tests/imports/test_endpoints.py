@@ -59,7 +59,9 @@ async def test_known_paper_gains_the_citation_key(client):
 
     await post_import(client, ENTRY)
 
-    assert [one["citationKey"] for one in await list_live_documents(client)] == ["okafor2024"]
+    assert [document["citationKey"] for document in await list_live_documents(client)] == [
+        "okafor2024"
+    ]
 
 
 async def test_repeated_id_returns_the_first_import(client):

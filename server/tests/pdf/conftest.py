@@ -14,12 +14,12 @@ def processor():
 
 @pytest.fixture
 def write_pdf(tmp_path):
-    def write(content):
+    def write_pdf(content):
         path = tmp_path / "paper.pdf"
         path.write_bytes(content)
         return path
 
-    return write
+    return write_pdf
 
 
 @pytest.fixture

@@ -54,14 +54,14 @@ def recognize_pdf(processor, write_pdf, tmp_path, progress_reports):
     async def record_progress(done_count, total_count):
         progress_reports.append((done_count, total_count))
 
-    async def recognize(content, pages=(1,), languages=("eng",)):
+    async def recognize_pdf(content, pages=(1,), languages=("eng",)):
         output_path = tmp_path / "recognized.pdf"
         await processor.add_text_layer(
             write_pdf(content), output_path, pages, languages, record_progress
         )
         return output_path.read_bytes()
 
-    return recognize
+    return recognize_pdf
 
 
 def test_only_the_scanned_page_needs_ocr(extract_pdf):

@@ -18,7 +18,7 @@ requires_linux = pytest.mark.skipif(sys.platform != "linux", reason="RLIMIT_DATA
 def create_pool():
     pools = []
 
-    def create(timeout_seconds=60):
+    def create_pool(timeout_seconds=60):
         pool = IsolatedPool(
             1,
             timeout_seconds=timeout_seconds,
@@ -28,7 +28,7 @@ def create_pool():
         pools.append(pool)
         return pool
 
-    yield create
+    yield create_pool
     for pool in pools:
         pool.close()
 

@@ -82,13 +82,13 @@ async def test_missing_text_is_not_located(processor, write_pdf, text):
 
 @pytest.fixture
 def typeset_and_extract(processor, extract_pdf):
-    async def typeset(*blocks):
+    async def typeset_and_extract(*blocks):
         article = Article(
             "Why We Nap After Lunch", list(blocks), ["Mei Tanaka"], 2024, "Sleep Blog"
         )
         return extract_pdf(await processor.typeset_article(article))
 
-    return typeset
+    return typeset_and_extract
 
 
 @pytest.mark.parametrize(

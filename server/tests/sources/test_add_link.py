@@ -88,10 +88,15 @@ async def test_arxiv_pdf_is_fetched_without_an_index_record(client, fetcher, wor
     assert (document["processing"], document["externalId"]) == ("ready", "arxiv:2401.01234")
 
 
-async def test_article_is_typeset_and_searchable(client, workers):
+async def test_article_keeps_its_byline(client, workers):
     document = await add_link(client, ARTICLE.url)
 
     assert (document["title"], document["authors"]) == (ARTICLE.title, [ARTICLE.author])
+
+
+async def test_article_is_searchable(client, workers):
+    await add_link(client, ARTICLE.url)
+
     assert "Sleep inertia slows reaction times" in await search_quotes(client, "sleep inertia")
 
 

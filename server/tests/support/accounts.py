@@ -3,7 +3,7 @@
 from sqlalchemy import text
 
 from pincite.models.metadata import load_metadata
-from tests.support.answers import ask, create_thread
+from tests.support.answers import ask_question, create_thread
 from tests.support.api import add_document, create_id, save_record
 from tests.support.pdfs import build_pdf
 
@@ -25,7 +25,7 @@ async def fill_account(client, marker):
         color="blue",
     )
     thread_id = await create_thread(client)
-    message = await ask(client, f"{TOPIC} in the {marker} laboratory?", thread_id)
+    message = await ask_question(client, f"{TOPIC} in the {marker} laboratory?", thread_id)
     draft = await save_record(
         client, "/drafts", title=marker, body=f"{marker} [^1]", citations=message["citations"]
     )

@@ -59,17 +59,17 @@ async def read_until(events, name):
     return received
 
 
-async def ask(client, content, thread_id=None, **fields):
+async def ask_question(client, content, thread_id=None, **fields):
     """Returns the final message."""
     thread_id = thread_id or await create_thread(client)
     return (await read_all(open_question(client, thread_id, content, **fields)))[-1].data
 
 
-async def stop(client, message_id):
+async def stop_answer(client, message_id):
     return (await client.post(f"/messages/{message_id}/stop")).raise_for_status().json()
 
 
-async def resume(client, message_id, last_event_id=None):
+async def resume_answer(client, message_id, last_event_id=None):
     path = f"/messages/{message_id}/continue"
     return await read_all(open_stream(client, "POST", path, last_event_id))
 

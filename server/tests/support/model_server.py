@@ -19,14 +19,14 @@ def encode_text(*pieces, prompt_tokens=100, completion_tokens=10, finish_reason=
     return [*deltas, encode_ending(prompt_tokens, completion_tokens, finish_reason)]
 
 
-def cite(prompt, phrase):
+def find_marker(prompt, phrase):
     """Returns the marker of the numbered sentence of `prompt` that contains `phrase`."""
     return re.search(rf"^(\[S\d+\]) .*{re.escape(phrase)}", prompt, re.MULTILINE)[1]
 
 
 def fill_markers(prompt, text):
     """Replaces each `{phrase}` in `text` with the marker of the sentence that contains it."""
-    return re.sub(r"\{([^{}\"]+)\}", lambda match: cite(prompt, match[1]), text)
+    return re.sub(r"\{([^{}\"]+)\}", lambda match: find_marker(prompt, match[1]), text)
 
 
 def script_reply(text, **ending):

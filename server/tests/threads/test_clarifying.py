@@ -3,12 +3,12 @@ import pytest
 from pincite.threads.clarifying import means_unnamed_paper
 from tests.support.answer_library import CAFFEINE, NAPS, SPINDLES, add_paper
 from tests.support.answers import (
-    ask,
+    ask_question,
     create_thread,
     get_balance,
     open_question,
     read_all,
-    stop,
+    stop_answer,
 )
 from tests.support.api import create_id, get_json
 
@@ -18,7 +18,7 @@ def list_cited_ids(answer):
 
 
 async def reply_to(client, card, content):
-    return await ask(client, content, card["threadId"], replyTo=card["id"])
+    return await ask_question(client, content, card["threadId"], replyTo=card["id"])
 
 
 async def post_reply(client, card):
@@ -28,7 +28,7 @@ async def post_reply(client, card):
 
 @pytest.fixture
 async def card(client, worker, library):
-    return await ask(client, "Summarize it")
+    return await ask_question(client, "Summarize it")
 
 
 @pytest.mark.parametrize(
@@ -76,7 +76,10 @@ async def test_papers_with_same_title_get_distinct_options(client, context, work
     for _ in range(2):
         await add_paper(context, client, NAPS)
 
-    assert (await ask(client, "Summarize it"))["options"] == [NAPS.title, f"{NAPS.title} (2)"]
+    assert (await ask_question(client, "Summarize it"))["options"] == [
+        NAPS.title,
+        f"{NAPS.title} (2)",
+    ]
 
 
 @pytest.mark.parametrize("reply", [NAPS.title, "Okafor", "the nap study"])
@@ -101,7 +104,7 @@ async def test_card_is_charged_with_its_answer(client, card):
 
 
 async def test_stop_cancels_card(client, card):
-    assert (await stop(client, card["id"]))["status"] == "stopped"
+    assert (await stop_answer(client, card["id"]))["status"] == "stopped"
     assert (await post_reply(client, card)).json()["code"] == "clarify_closed"
 
 
@@ -114,7 +117,7 @@ async def test_card_takes_one_reply(client, card):
 async def test_follow_up_means_paper_under_discussion(client, card, library):
     await reply_to(client, card, NAPS.title)
 
-    answer = await ask(client, "What were its results?", card["threadId"])
+    answer = await ask_question(client, "What were its results?", card["threadId"])
 
     assert list_cited_ids(answer) == [library["Okafor"]]
 
@@ -122,4 +125,6 @@ async def test_follow_up_means_paper_under_discussion(client, card, library):
 async def test_scope_of_one_paper_needs_no_card(client, worker, library):
     thread_id = await create_thread(client, documentIds=[library["Tanaka"]])
 
-    assert list_cited_ids(await ask(client, "Summarize it", thread_id)) == [library["Tanaka"]]
+    assert list_cited_ids(await ask_question(client, "Summarize it", thread_id)) == [
+        library["Tanaka"]
+    ]

@@ -8,13 +8,13 @@ import pytest
 from pincite.generation.extractive.engine import ExtractiveEngine
 from pincite.threads.services import AnswerServices
 from tests.support.answers import (
-    ask,
+    ask_question,
     assemble_text,
     create_thread,
     delete_event_logs,
     open_question,
-    resume,
-    stop,
+    resume_answer,
+    stop_answer,
 )
 
 QUESTION = "How many word pairs did participants who napped recall?"
@@ -48,8 +48,8 @@ def services(services, engine):
 
 
 @pytest.fixture
-async def expected(client, worker, library):
-    return await ask(client, QUESTION)
+async def expected_answer(client, worker, library):
+    return await ask_question(client, QUESTION)
 
 
 def get_outcome(message):
@@ -57,18 +57,22 @@ def get_outcome(message):
 
 
 @pytest.mark.parametrize("progress", [0, 0.5, 1])
-async def test_stop_and_resume_give_same_answer_and_charge(client, engine, expected, progress):
+async def test_stop_and_resume_give_same_answer_and_charge(
+    client, engine, expected_answer, progress
+):
     engine.pause_index = round(progress * (engine.part_count - 1))
     async with open_question(client, await create_thread(client), QUESTION) as events:
         await engine.paused.wait()
-        stopped = await stop(client, (await anext(events)).data["messageId"])
+        stopped = await stop_answer(client, (await anext(events)).data["messageId"])
 
-    resumed_events = await resume(client, stopped["id"])
+    resumed_events = await resume_answer(client, stopped["id"])
 
-    assert get_outcome(resumed_events[-1].data) == get_outcome(expected)
+    assert get_outcome(resumed_events[-1].data) == get_outcome(expected_answer)
 
 
-async def test_worker_restarts_run_when_redis_loses_its_log(client, context, engine, expected):
+async def test_worker_restarts_run_when_redis_loses_its_log(
+    client, context, engine, expected_answer
+):
     engine.pause_index = engine.part_count // 2
     async with open_question(client, await create_thread(client), QUESTION) as events:
         await engine.paused.wait()
@@ -77,5 +81,5 @@ async def test_worker_restarts_run_when_redis_loses_its_log(client, context, eng
         engine.released.set()
 
         received = [event async for event in events]
-    assert assemble_text(received) == expected["content"]
-    assert get_outcome(received[-1].data) == get_outcome(expected)
+    assert assemble_text(received) == expected_answer["content"]
+    assert get_outcome(received[-1].data) == get_outcome(expected_answer)

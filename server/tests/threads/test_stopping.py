@@ -15,8 +15,8 @@ from tests.support.answers import (
     get_balance,
     open_question,
     read_until,
-    resume,
-    stop,
+    resume_answer,
+    stop_answer,
 )
 from tests.support.api import get_json, update_user, wait_until
 from tests.support.model_server import script_reply, script_stall
@@ -41,7 +41,7 @@ def frequent_checkpoints(monkeypatch):
 
 
 @pytest.fixture
-async def stalled(client, worker, library, model):
+async def stalled_answer(client, worker, library, model):
     """An open stream that has delivered FIRST_TEXT: (message id, received events, the rest)."""
     model.replies.append(script_stall(f"{FIRST_REPLY}It had"))
     async with open_question(client, await create_thread(client), QUESTION) as events:
@@ -55,28 +55,28 @@ def recover_answers(context, monkeypatch):
     return lambda: tasks.recover_answers(context)
 
 
-async def test_stop_keeps_streamed_text(client, stalled):
-    message = await stop(client, stalled[0])
+async def test_stop_keeps_streamed_text(client, stalled_answer):
+    message = await stop_answer(client, stalled_answer[0])
 
     assert (message["status"], message["content"]) == ("stopped", FIRST_TEXT)
 
 
-async def test_stop_ends_open_stream(client, stalled):
-    message_id, _, events = stalled
+async def test_stop_ends_open_stream(client, stalled_answer):
+    message_id, _, events = stalled_answer
 
-    message = await stop(client, message_id)
+    message = await stop_answer(client, message_id)
 
     assert [(event.name, event.data) async for event in events] == [("done", message)]
 
 
-async def test_stop_ends_model_call(client, stalled, model):
-    await stop(client, stalled[0])
+async def test_stop_ends_model_call(client, stalled_answer, model):
+    await stop_answer(client, stalled_answer[0])
 
     assert await asyncio.wait_for(model.disconnected.wait(), 30)
 
 
-async def test_deleting_thread_ends_model_call(client, stalled, model):
-    thread_id = (await get_json(client, f"/messages/{stalled[0]}"))["threadId"]
+async def test_deleting_thread_ends_model_call(client, stalled_answer, model):
+    thread_id = (await get_json(client, f"/messages/{stalled_answer[0]}"))["threadId"]
 
     await client.delete(f"/threads/{thread_id}")
 
@@ -85,71 +85,73 @@ async def test_deleting_thread_ends_model_call(client, stalled, model):
 
 async def test_stop_before_any_worker_claims_the_run(client):
     async with open_question(client, await create_thread(client), QUESTION) as events:
-        message = await stop(client, (await anext(events)).data["messageId"])
+        message = await stop_answer(client, (await anext(events)).data["messageId"])
 
     assert (message["status"], message["content"]) == ("stopped", "")
 
 
 @pytest.mark.parametrize("reply", [SECOND_REPLY, FIRST_REPLY + SECOND_REPLY])
-async def test_resume_appends_without_repeating_or_renumbering(client, stalled, model, reply):
-    message_id, received, _ = stalled
-    await stop(client, message_id)
+async def test_resume_appends_without_repeating_or_renumbering(
+    client, stalled_answer, model, reply
+):
+    message_id, received, _ = stalled_answer
+    await stop_answer(client, message_id)
     model.replies.append(script_reply(reply))
 
-    events = await resume(client, message_id, received[-1].id)
+    events = await resume_answer(client, message_id, received[-1].id)
 
     assert assemble_text(received + events) == events[-1].data["content"] == FULL_TEXT
     assert [citation["n"] for citation in events[-1].data["citations"]] == [1, 2]
 
 
-async def test_resume_does_not_charge_prompt_again(client, stalled, model):
-    await stop(client, stalled[0])
+async def test_resume_does_not_charge_prompt_again(client, stalled_answer, model):
+    await stop_answer(client, stalled_answer[0])
     model.replies.append(script_reply(SECOND_REPLY, prompt_tokens=4000, completion_tokens=1000))
 
-    message = (await resume(client, stalled[0]))[-1].data
+    message = (await resume_answer(client, stalled_answer[0]))[-1].data
 
     assert (message["creditsUsed"], await get_balance(client)) == (2, 98)
 
 
-async def test_paid_answer_resumes_without_credits(client, context, stalled):
-    await stop(client, stalled[0])
+async def test_paid_answer_resumes_without_credits(client, context, stalled_answer):
+    await stop_answer(client, stalled_answer[0])
     await update_user(context, client, monthly_credits=0)
 
-    assert (await resume(client, stalled[0]))[-1].data["status"] == "complete"
+    assert (await resume_answer(client, stalled_answer[0]))[-1].data["status"] == "complete"
 
 
-async def test_parallel_resumes_start_one_run(client, stalled, model):
-    await stop(client, stalled[0])
+async def test_parallel_resumes_start_one_run(client, stalled_answer, model):
+    await stop_answer(client, stalled_answer[0])
     model.replies.append(script_reply(SECOND_REPLY))
 
-    streams = await asyncio.gather(*(resume(client, stalled[0]) for _ in range(3)))
+    streams = await asyncio.gather(*(resume_answer(client, stalled_answer[0]) for _ in range(3)))
 
     assert [assemble_text(events) for events in streams] == [FULL_TEXT] * 3
     assert len(model.requests) == 2
 
 
-async def test_running_answer_is_checkpointed(client, frequent_checkpoints, stalled):
+async def test_running_answer_is_checkpointed(client, frequent_checkpoints, stalled_answer):
     async def get_content():
-        return (await get_json(client, f"/messages/{stalled[0]}"))["content"]
+        return (await get_json(client, f"/messages/{stalled_answer[0]}"))["content"]
 
     assert await wait_until(get_content) == FIRST_TEXT
 
 
-async def test_rerun_job_does_not_claim_run_twice(context, stalled, model):
-    await tasks.generate_answer(context, stalled[0], 1)
+async def test_rerun_job_does_not_claim_run_twice(context, stalled_answer, model):
+    await tasks.generate_answer(context, stalled_answer[0], 1)
 
     assert len(model.requests) == 1
 
 
-async def test_recovery_leaves_live_run_alone(context, stalled):
+async def test_recovery_leaves_live_run_alone(context, stalled_answer):
     await tasks.recover_answers(context)
 
     async with context.sessions() as session:
-        assert (await session.get_one(Message, stalled[0])).generation == 1
+        assert (await session.get_one(Message, stalled_answer[0])).generation == 1
 
 
-async def test_lost_run_continues_on_open_stream(stalled, model, recover_answers):
-    _, received, events = stalled
+async def test_lost_run_continues_on_open_stream(stalled_answer, model, recover_answers):
+    _, received, events = stalled_answer
     model.replies.append(script_reply(SECOND_REPLY))
 
     await recover_answers()
@@ -158,8 +160,10 @@ async def test_lost_run_continues_on_open_stream(stalled, model, recover_answers
     assert assemble_text(received) == received[-1].data["content"] == FULL_TEXT
 
 
-async def test_answer_survives_loss_of_redis_data(client, context, stalled, model, recover_answers):
-    _, received, events = stalled
+async def test_answer_survives_loss_of_redis_data(
+    client, context, stalled_answer, model, recover_answers
+):
+    _, received, events = stalled_answer
     model.replies.append(script_reply(FIRST_REPLY + SECOND_REPLY))
 
     await delete_event_logs(context, client)

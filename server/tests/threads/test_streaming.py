@@ -5,7 +5,7 @@ import pytest
 from pincite.models.document import ProcessingStatus
 from tests.support.answer_library import CAFFEINE, add_paper
 from tests.support.answers import (
-    ask,
+    ask_question,
     assemble_text,
     create_thread,
     get_balance,
@@ -85,7 +85,7 @@ async def test_repeated_post_attaches_to_existing_answer(client):
     thread_id, question_id = await create_thread(client), create_id()
 
     first, second = await asyncio.gather(
-        *(ask(client, QUESTION, thread_id, id=question_id) for _ in range(2))
+        *(ask_question(client, QUESTION, thread_id, id=question_id) for _ in range(2))
     )
 
     assert first == second
@@ -103,7 +103,7 @@ async def test_question_without_credits_stores_nothing(client, context):
 
 
 async def test_parallel_questions_leave_balance_equal_to_ledger(client, context):
-    answers = await asyncio.gather(*(ask(client, QUESTION) for _ in range(50)))
+    answers = await asyncio.gather(*(ask_question(client, QUESTION) for _ in range(50)))
 
     expected_balance = 100 - sum(answer["creditsUsed"] for answer in answers)
     assert {answer["status"] for answer in answers} == {"complete"}
@@ -125,7 +125,7 @@ async def test_search_summary_counts_papers_that_are_not_ready(client, context):
     await add_paper(context, client, CAFFEINE, ProcessingStatus.INDEXING)
     await add_paper(context, client, CAFFEINE, ProcessingStatus.FAILED)
 
-    search = (await ask(client, QUESTION))["search"]
+    search = (await ask_question(client, QUESTION))["search"]
 
     names = ("documentCount", "pendingDocumentCount", "failedDocumentCount")
     assert [search[name] for name in names] == [3, 1, 1]
@@ -134,6 +134,6 @@ async def test_search_summary_counts_papers_that_are_not_ready(client, context):
 async def test_paper_outside_scope_is_not_cited(client, library):
     thread_id = await create_thread(client, documentIds=[library["Tanaka"]])
 
-    answer = await ask(client, QUESTION, thread_id)
+    answer = await ask_question(client, QUESTION, thread_id)
 
     assert library["Okafor"] not in [citation["documentId"] for citation in answer["citations"]]

@@ -4,7 +4,7 @@ import pytest
 
 from pincite.threads import tasks
 from pincite.threads.titles import create_title
-from tests.support.answers import ask, create_thread
+from tests.support.answers import ask_question, create_thread
 from tests.support.api import create_id, get_json
 
 SCOPE = {"documentIds": [], "collectionId": None, "wholeLibrary": True, "web": True}
@@ -55,15 +55,15 @@ async def test_changing_scope_keeps_title(client):
 
 async def test_first_question_sets_title(client, worker):
     thread_id = await create_thread(client)
-    await ask(client, "do naps help?", thread_id)
-    await ask(client, "Does coffee?", thread_id)
+    await ask_question(client, "do naps help?", thread_id)
+    await ask_question(client, "Does coffee?", thread_id)
 
     assert (await get_json(client, f"/threads/{thread_id}"))["title"] == "Do naps help?"
 
 
 async def test_messages_are_listed_in_order(client, worker):
     thread_id = await create_thread(client)
-    answer = await ask(client, "Do naps help?", thread_id)
+    answer = await ask_question(client, "Do naps help?", thread_id)
 
     items = (await get_json(client, f"/threads/{thread_id}/messages"))["items"]
 
@@ -72,7 +72,7 @@ async def test_messages_are_listed_in_order(client, worker):
 
 async def test_delete_leaves_tombstone_without_text(client, worker):
     thread_id = await create_thread(client)
-    answer = await ask(client, "Do naps help?", thread_id)
+    answer = await ask_question(client, "Do naps help?", thread_id)
 
     await client.delete(f"/threads/{thread_id}")
 
@@ -97,7 +97,7 @@ async def test_delete_leaves_tombstone_without_text(client, worker):
     ],
 )
 async def test_record_of_another_user_is_not_found(client, other_client, worker, method, path):
-    answer = await ask(client, "Do naps help?")
+    answer = await ask_question(client, "Do naps help?")
     body = {"id": answer["threadId"], "scope": SCOPE, "content": "Do naps help?"}
 
     response = await other_client.request(method, path.format(**answer), json=body)

@@ -9,7 +9,7 @@ from pincite.integrations.url_fetcher import FetchedResource, FetchError, FetchE
 from pincite.integrations.web_search import WebSearchError, WebSearchResult
 from pincite.sources.services import SourceServices
 from pincite.threads.web import build_web_query, search_web
-from tests.support.answers import ask, create_thread
+from tests.support.answers import ask_question, create_thread
 
 ABSTRACT = "Tardigrades survived 10 days of exposure to open space."
 PAPER = PaperRecord(
@@ -65,7 +65,7 @@ def services(services):
 
 
 async def ask_web(client, question):
-    return await ask(client, question, await create_thread(client, web=True))
+    return await ask_question(client, question, await create_thread(client, web=True))
 
 
 async def test_abstract_is_cited(client, worker):
@@ -88,7 +88,7 @@ async def test_failing_sources_are_reported_without_failing_answer(client, worke
 
 
 async def test_web_is_not_searched_when_off(client, worker):
-    answer = await ask(client, "How long did tardigrades survive in space?")
+    answer = await ask_question(client, "How long did tardigrades survive in space?")
 
     assert (answer["citations"], answer["search"]["failedSources"]) == ([], [])
 

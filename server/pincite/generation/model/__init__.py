@@ -1,0 +1,1 @@
+"""The engine that writes with a language model."""

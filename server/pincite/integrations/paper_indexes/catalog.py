@@ -44,7 +44,7 @@ class PaperCatalog:
         self._timeout_seconds = timeout_seconds
 
     async def search_papers(self, query: str, limit: int) -> CatalogResult:
-        """Return at most `limit` distinct papers, best first, each with a `url`."""
+        """Returns at most `limit` distinct papers, best first, each with a `url`."""
         rankings, failed_indexes = await self._query_indexes(
             lambda index: index.search_papers(query, RESULTS_PER_INDEX)
         )
@@ -52,7 +52,7 @@ class PaperCatalog:
         return CatalogResult(papers[:limit], failed_indexes)
 
     async def look_up_paper(self, identifiers: PaperIdentifiers) -> CatalogResult:
-        """Return the one merged record of `identifiers`, or no paper if no index knows it."""
+        """Returns the one merged record of `identifiers`, or no paper if no index knows it."""
 
         async def get_records(index: PaperIndex) -> list[PaperRecord]:
             record = await index.get_paper(identifiers)
@@ -64,7 +64,7 @@ class PaperCatalog:
             return CatalogResult([], failed_indexes)
         # An index sometimes files another paper under an identifier; its PDF must not be used.
         matching_records = (
-            one for one in records[1:] if is_same_title(one.title, records[0].title)
+            record for record in records[1:] if is_same_title(record.title, records[0].title)
         )
         paper = functools.reduce(PaperRecord.merge, matching_records, records[0])
         paper = replace(paper, identifiers=identifiers.merge(paper.identifiers))
@@ -73,7 +73,7 @@ class PaperCatalog:
     async def _query_indexes(
         self, query_index: Callable[[PaperIndex], Awaitable[list[PaperRecord]]]
     ) -> tuple[list[list[PaperRecord]], list[str]]:
-        """Return the records of each index that answered, and the names of the others."""
+        """Returns the records of each index that answered, and the names of the others."""
 
         async def query_with_timeout(index: PaperIndex) -> list[PaperRecord] | None:
             try:
@@ -96,9 +96,8 @@ def _fuse_rankings(rankings: list[list[PaperRecord]]) -> list[PaperRecord]:
         for rank, record in enumerate(ranking):
             merged = _ScoredPaper(record, 1 / (RANK_FUSION_OFFSET + rank))
             # One record can join two earlier ones: a DOI from one index, an arXiv id from another.
-            for duplicate in reversed(
-                [one for one in papers if _is_same_paper(one.record, record)]
-            ):
+            duplicates = [paper for paper in papers if _is_same_paper(paper.record, record)]
+            for duplicate in reversed(duplicates):
                 papers.remove(duplicate)
                 merged = _ScoredPaper(
                     duplicate.record.merge(merged.record), duplicate.score + merged.score

@@ -59,7 +59,7 @@ class IndexGateway:
         self._key_prefix = f"{key_prefix}:paper-index"
 
     async def fetch_records(self, request: IndexRequest) -> list[PaperRecord]:
-        """Return the parsed reply. Waits for the rate limit, so the caller sets a timeout."""
+        """Returns the parsed reply. Waits for the rate limit, so the caller sets a timeout."""
         url = httpx2.URL(request.url, params=request.params)
         cache_key = f"{self._key_prefix}:cache:{hashlib.sha256(str(url).encode()).hexdigest()}"
         try:

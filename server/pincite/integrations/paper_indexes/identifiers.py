@@ -24,7 +24,7 @@ class PaperIdentifiers:
 
     @classmethod
     def from_doi(cls, text: str | None) -> "PaperIdentifiers":
-        """Read the DOI in `text`. arXiv's own DOIs, which Crossref lacks, become arXiv ids."""
+        """Reads the DOI in `text`. arXiv's own DOIs, which Crossref lacks, become arXiv ids."""
         doi = parse_doi(text or "")
         if doi and doi.startswith(_ARXIV_DOI_PREFIX):
             return cls(arxiv_id=parse_arxiv_id(doi.removeprefix(_ARXIV_DOI_PREFIX)))
@@ -32,7 +32,7 @@ class PaperIdentifiers:
 
     @classmethod
     def from_external_id(cls, external_id: str | None) -> "PaperIdentifiers":
-        """Read one item of `list_external_ids`, such as "arxiv:2401.01234"."""
+        """Reads one item of `list_external_ids`, such as "arxiv:2401.01234"."""
         scheme, _, value = (external_id or "").partition(":")
         get_value = {scheme: value}.get
         return cls(get_value("doi"), get_value("arxiv"), get_value("pmid"), get_value("pmcid"))
@@ -41,7 +41,7 @@ class PaperIdentifiers:
         return bool(self.list_external_ids())
 
     def merge(self, other: "PaperIdentifiers") -> "PaperIdentifiers":
-        """Return these identifiers, with the missing ones taken from `other`."""
+        """Returns these identifiers, with the missing ones taken from `other`."""
         return PaperIdentifiers(
             doi=self.doi or other.doi,
             arxiv_id=self.arxiv_id or other.arxiv_id,
@@ -61,7 +61,7 @@ class PaperIdentifiers:
         return [f"{scheme}:{value}" for scheme, value in values.items() if value]
 
     def build_url(self) -> str | None:
-        """Return the paper's permanent address."""
+        """Returns the paper's permanent address."""
         if self.arxiv_id:
             return f"https://arxiv.org/abs/{self.arxiv_id}"
         if self.doi:
@@ -74,7 +74,7 @@ class PaperIdentifiers:
 
 
 def parse_doi(text: str) -> str | None:
-    """Return the first DOI in `text`, in lower case."""
+    """Returns the first DOI in `text`, in lower case."""
     match = _DOI.search(unquote(text))
     if match is None or len(match[0]) > MAX_DOI_LENGTH:
         return None
@@ -83,13 +83,13 @@ def parse_doi(text: str) -> str | None:
 
 
 def parse_arxiv_id(text: str) -> str | None:
-    """Return the first arXiv id in `text`, without its version or subject class."""
+    """Returns the first arXiv id in `text`, without its version or subject class."""
     match = _ARXIV_ID.search(text)
     return re.sub(r"\.[a-z]{2}/", "/", match[1].lower()) if match else None
 
 
 def strip_trailing_punctuation(text: str) -> str:
-    """Remove the punctuation of a surrounding sentence, keeping balanced brackets."""
+    """Removes the punctuation of a surrounding sentence, keeping balanced brackets."""
     while text:
         last_character = text[-1]
         opening_bracket = _OPENING_BRACKETS.get(last_character)

@@ -13,7 +13,7 @@ def build_name(family: str, given: str = "", suffix: str = "") -> CslName:
 
 
 def parse_inverted_name(text: str) -> CslName:
-    """Read "Family, Given" or "Family, Given, Suffix"."""
+    """Reads "Family, Given" or "Family, Given, Suffix"."""
     family, _, remainder = text.partition(",")
     given, _, suffix = remainder.partition(",")
     return build_name(family, given, suffix)

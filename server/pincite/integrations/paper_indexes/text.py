@@ -26,13 +26,13 @@ def clean_abstract(markup: str | None) -> str | None:
 
 
 def fold_title(title: str) -> str:
-    """Return the letters and digits of `title`, without case, accents or a retraction label."""
+    """Returns the letters and digits of `title`, without case, accents or a retraction label."""
     decomposed = unicodedata.normalize("NFKD", _RETRACTION_PREFIX.sub("", title)).casefold()
     return "".join(filter(str.isalnum, decomposed))[:MAX_FOLDED_TITLE_LENGTH]
 
 
 def is_same_title(first_title: str, second_title: str) -> bool:
-    """Compare two titles of one identifier, allowing for OCR errors and a missing subtitle."""
+    """Compares two titles of one identifier, allowing for OCR errors and a missing subtitle."""
     shorter, longer = sorted((fold_title(first_title), fold_title(second_title)), key=len)
     if len(shorter) >= MIN_MAIN_TITLE_LENGTH and longer.startswith(shorter):
         return True
@@ -41,6 +41,6 @@ def is_same_title(first_title: str, second_title: str) -> bool:
 
 
 def split_search_terms(query: str) -> list[str]:
-    """Return the words of `query`, without any character or operator of a query language."""
+    """Returns the words of `query`, without any character or operator of a query language."""
     words = re.findall(r"\w+(?:[-.]\w+)*", query.lower())
     return [word for word in words if word not in _STOP_WORDS][:MAX_SEARCH_TERMS]

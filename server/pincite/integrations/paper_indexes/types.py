@@ -48,7 +48,7 @@ class PaperRecord:
         )
 
     def merge(self, other: "PaperRecord") -> "PaperRecord":
-        """Return this record, with its missing fields taken from `other`."""
+        """Returns this record, with its missing fields taken from `other`."""
         return PaperRecord(
             title=self.title or other.title,
             identifiers=self.identifiers.merge(other.identifiers),
@@ -70,7 +70,7 @@ class PaperIndex(Protocol):
     name: str
 
     async def search_papers(self, query: str, limit: int) -> list[PaperRecord]:
-        """Return at most `limit` papers, best first, or raise PaperIndexError."""
+        """Returns at most `limit` papers, best first, or raises PaperIndexError."""
 
     async def get_paper(self, identifiers: PaperIdentifiers) -> PaperRecord | None:
-        """Return the paper, None if the index does not know it, or raise PaperIndexError."""
+        """Returns the paper, None if the index does not know it, or raises PaperIndexError."""

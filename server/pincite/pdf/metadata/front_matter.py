@@ -134,7 +134,9 @@ def read_front_matter(
         title=choose_title(
             title.text if title else "", info["Title"][:MAX_TITLE_LENGTH], front_pages
         ),
-        authors=choose_authors(printed_names, info["Author"], " ".join(b.text for b in blocks)),
+        authors=choose_authors(
+            printed_names, info["Author"], " ".join(block.text for block in blocks)
+        ),
         year=publication.year
         or (int(stamp["year"]) if stamp else find_year(margin_texts, note_texts))
         or get_creation_year(info, pages[0]),

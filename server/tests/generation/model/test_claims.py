@@ -19,7 +19,9 @@ MARKDOWN_TOKENS = [
 
 def check_text(text):
     """Returns the checked text, with each Reference written as a marker of its sentence ids."""
-    parts = [part for one in split_segments(text) for part in CHECKER.check_segment(one).parts]
+    parts = [
+        part for segment in split_segments(text) for part in CHECKER.check_segment(segment).parts
+    ]
     return "".join(
         part.markdown
         if isinstance(part, Text)
