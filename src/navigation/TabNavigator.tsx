@@ -3,6 +3,7 @@ import React from 'react';
 
 import AccountScreen from '@/src/features/account/screens/AccountScreen';
 import { useAccountEffects } from '@/src/features/account/useAccountEffects';
+import { useDraftsEffects } from '@/src/features/drafts/useDraftsEffects';
 import DraftListScreen from '@/src/features/drafts/screens/DraftListScreen';
 import LibraryScreen from '@/src/features/library/screens/LibraryScreen';
 import { useShareEffects } from '@/src/features/share/useShareEffects';
@@ -17,6 +18,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 /** Mounted for as long as a user is signed in, so it also runs the features' app-level effects. */
 const TabNavigator: React.FC = () => {
     useAccountEffects();
+    useDraftsEffects();
     useShareEffects();
     useThreadsEffects();
 

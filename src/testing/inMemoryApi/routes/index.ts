@@ -2,6 +2,7 @@ import type { RouteDefinition } from '../routing';
 import { accountRoutes } from './account';
 import { collectionRoutes } from './collections';
 import { documentRoutes } from './documents';
+import { draftRoutes } from './drafts';
 import { highlightRoutes } from './highlights';
 import { sessionRoutes } from './session';
 import { threadRoutes } from './threads';
@@ -10,6 +11,7 @@ export const ROUTES: RouteDefinition[] = [
     ...accountRoutes,
     ...collectionRoutes,
     ...documentRoutes,
+    ...draftRoutes,
     ...highlightRoutes,
     ...sessionRoutes,
     ...threadRoutes,
