@@ -29,12 +29,14 @@ async def run_pandoc(arguments: Sequence[str], input_text: str) -> str:
 
 
 async def render_citations(
-    markdown: str, items: Sequence[Mapping[str, object]], style_path: str
+    markdown: str, items: Sequence[Mapping[str, object]], style: bytes
 ) -> str:
-    """Returns `markdown` and its list of CSL-JSON `items` as HTML, in the style at `style_path`."""
+    """Returns `markdown` and its list of CSL-JSON `items` as HTML, in the CSL `style`."""
     with TemporaryDirectory() as directory:
         bibliography_path = Path(directory) / "items.json"
         bibliography_path.write_text(json.dumps(items))
+        style_path = Path(directory) / "style.csl"
+        style_path.write_bytes(style)
         arguments = ["--from=markdown", "--to=html", "--wrap=none", "--citeproc"]
         return await run_pandoc(
             [*arguments, f"--csl={style_path}", f"--bibliography={bibliography_path}"], markdown

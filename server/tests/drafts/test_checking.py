@@ -19,7 +19,7 @@ async def check_draft(client, body, *citations):
         ("| 84 students | 21% [^1] |", []),
         (f"> “{QUOTE}” (Okafor 2024) [^1]", []),
         ("“Participants who napped recalled … word pairs the next morning” [^1]", []),
-        ("`[^2]` and \\[^2\\] are not markers [^1].", []),
+        ("`[^2]` and \\[^2\\] are not markers. Naps help [^1].", []),
         ("Recall rose by 2% [^1].", ["number_mismatch"]),
         ("“Participants who napped recalled far fewer word pairs” [^1]", ["misquoted"]),
         (f"{QUOTE} [^1]", ["unquoted_copy"]),

@@ -50,7 +50,11 @@ const DraftSheets: React.FC<DraftSheetsProps> = ({
     const sourceProps = { editor, onOpenCitation: handleOpenCitation };
     return (
         <>
-            <PassageSheet {...sourceProps} isVisible={visibleSheet === 'passage'} onClose={onClose} />
+            <PassageSheet
+                {...sourceProps}
+                isVisible={visibleSheet === 'passage'}
+                onClose={onClose}
+            />
             {renderSheet('findSource', <FindSourcePanel {...sourceProps} onClose={onClose} />)}
             {renderSheet('check', <CheckPanel {...sourceProps} onShowRange={onShowRange} />)}
             {renderSheet('export', <ExportPanel editor={editor} onClose={onClose} />)}

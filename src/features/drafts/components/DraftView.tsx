@@ -47,7 +47,11 @@ const DraftView: React.FC<DraftViewProps> = ({ draftId, isNew, onClose, onSource
         <>
             <SplitView
                 primary={
-                    <DraftWorkspace draftId={draftId} handlers={viewer.handlers} onClose={onClose} />
+                    <DraftWorkspace
+                        draftId={draftId}
+                        handlers={viewer.handlers}
+                        onClose={onClose}
+                    />
                 }
                 secondary={viewer.sourcePane}
             />

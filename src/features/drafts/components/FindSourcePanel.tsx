@@ -57,7 +57,7 @@ const FindSourcePanel: React.FC<FindSourcePanelProps> = ({ editor, onOpenCitatio
     };
 
     const renderMatch = (citation: Citation) => {
-        const page = t('findSource.page', { page: citation.page });
+        const page = t('findSource.page', { page: citation.page ?? 1 });
         const source = joinLabels(citation.sourceLabel, page);
         return (
             <View key={citation.n} className="gap-1.5 rounded-card bg-background p-3.5 pb-2.5">

@@ -35,7 +35,11 @@ const FormatBar: React.FC<FormatBarProps> = ({
     const hasSelection = useStore(editor.store, ({ selection }) => selection.start < selection.end);
     const action =
         onInsertPassage && !hasSelection
-            ? { icon: 'sparkles' as const, label: t('passage.shortTitle'), onPress: onInsertPassage }
+            ? {
+                  icon: 'sparkles' as const,
+                  label: t('passage.shortTitle'),
+                  onPress: onInsertPassage,
+              }
             : { icon: 'search' as const, label: t('findSource.title'), onPress: onFindSource };
 
     const handleFormat = (format: Format) => {

@@ -17,7 +17,9 @@ export function attributeQuotations({ body, citations }: CitedText): CitedText {
             if (!citation) return match;
             const label = escapeMarkdown(citation.sourceLabel);
             const ownWords = line.slice(0, offset).replace(/“[^”]*”?/g, '');
-            return ownWords.includes(label.replace(LABEL_YEAR, '')) ? match : `” (${label}) [^${n}]`;
+            return ownWords.includes(label.replace(LABEL_YEAR, ''))
+                ? match
+                : `” (${label}) [^${n}]`;
         });
 
     const lines = body
