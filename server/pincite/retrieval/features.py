@@ -105,12 +105,16 @@ def _compute_structure_features(candidates: Candidates, table: SentenceTable) ->
     paragraph_start = 1 / (1 + table.positions)
     body_starts = np.array([source.statistics.body_start_index for source in candidates.sources])
     depths = table.map_paragraphs(lambda row: row.index) - body_starts[table.source_numbers]
+    is_table = table.map_paragraphs(lambda row: row.kind == ChunkKind.TABLE)
+    is_caption = table.map_paragraphs(lambda row: row.kind == ChunkKind.CAPTION)
     is_subject_question = not cues.STUDY_QUESTION.search(candidates.query.text)
     return {
         "paragraph_start": paragraph_start,
         "section_start": paragraph_start * table.map_paragraphs(lambda row: row.is_section_start),
         # A paper states the facts of its subject early, and its own work anywhere.
         "depth_for_subject_question": np.log1p(depths.clip(0)) * is_subject_question,
+        "table_for_study_question": is_table * (not is_subject_question),
+        "caption_for_study_question": is_caption * (not is_subject_question),
         "front_matter": table.map_paragraphs(lambda row: row.kind == ChunkKind.FRONT_MATTER),
         **{
             name: _search_headings(pattern, table)

@@ -22,6 +22,8 @@ ADDED_SENTENCE_COST = 0.005
 PAGE_BREAK_FACTOR = 0.6
 # Below this probability that the scope treats the query's subject, nothing is quoted.
 MIN_SUPPORT = 0.4
+# In a single paper, a sentence with this many query terms is support, however long the query is.
+SUPPORTING_TERM_COUNT = 4
 # The credit that a mention gets for a term in its source's title.
 TITLE_CREDIT = 0.5
 
@@ -104,7 +106,10 @@ def rank_passages(candidates: Candidates | None, limit: int) -> Ranking:
     ranges = [scored.build_range(window) for window in islice(scored.select_windows(), limit)]
     has_match = bool(scored.matches.sentence.any() or scored.matches.heading.any())
     support = apply_logistic(WEIGHTS.support, scored.get_support_features())
-    return Ranking(ranges, is_supported=has_match and support >= MIN_SUPPORT)
+    is_one_source = len(scored.candidates.statistics.source_keys) == 1
+    has_close_match = scored.matches.exact.sum(axis=1).max() >= SUPPORTING_TERM_COUNT
+    is_supported = support >= MIN_SUPPORT or bool(is_one_source and has_close_match)
+    return Ranking(ranges, has_match and is_supported)
 
 
 def rank_mentions(candidates: Candidates | None, min_coverage: float) -> list[SentenceRange]:

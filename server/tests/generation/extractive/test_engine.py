@@ -54,6 +54,14 @@ async def test_weak_match_is_headed_closest_passages():
     assert answer.content.startswith("### Closest passages\n\n#### Ng 2020")
 
 
+async def test_long_question_on_one_paper_is_answered():
+    question = (
+        "How many students were recruited from the university campus? Kindly format your reply "
+        "as an integer, omitting units, commas, decimals, footnotes, greetings and commentary."
+    )
+    assert "84 students" in (await ask(question, [NAP_TRIAL])).claims[0].quote
+
+
 async def test_paper_text_is_escaped():
     paper = Paper("Costs", "Ng", 2020, {"Results": "The *cost* was $5 [^1] <b>a|b</b>."})
     answer = await ask("What was the cost?", [paper])
