@@ -4,13 +4,18 @@ import { replaceDocumentFile, uploadDocument } from '@/src/api/documentFiles';
 import type { TransferControls } from '@/src/api/documentFiles';
 import type { Document } from '@/src/api/types';
 import { getServices } from '@/src/services/registry';
-import { registerTransferQueue } from '@/src/sync/engine';
+import { registerTransferQueue, syncRecords } from '@/src/sync/engine';
 import { getUserFilePath } from '@/src/sync/lifecycle';
 import { createLocalTable } from '@/src/sync/localTable';
 import { createTransferTracker } from '@/src/sync/transferTracker';
 import { createWorker, reportUnexpectedError } from '@/src/sync/worker';
 import { collectionTable, resolveCollectionId } from './useCollectionsStore';
-import { addToCollection, documentTable, resolveDocumentId } from './useDocumentsStore';
+import {
+    addToCollection,
+    documentTable,
+    hasPendingDeletion,
+    resolveDocumentId,
+} from './useDocumentsStore';
 import { adoptUploadedFile } from './useDownloadsStore';
 
 /** Server errors after which a job waits for the user. Connection errors never count. */
@@ -82,7 +87,16 @@ const completeJob = async (job: UploadJob, document: Document): Promise<void> =>
     else await uploadTable.remove(job.id);
 };
 
+/** The server would take a paper that is added again for a duplicate of the one being deleted. */
+const pushPendingDeletions = async (): Promise<void> => {
+    if (!hasPendingDeletion()) return;
+    await Promise.allSettled([syncRecords()]);
+    if (hasPendingDeletion()) throw new ApiError('network');
+};
+
 const runJob = async (job: UploadJob, userSignal: AbortSignal): Promise<void> => {
+    await pushPendingDeletions();
+    if (!uploadTable.get(job.id)) return;
     await updateJob(job.id, { state: 'sending', attempts: job.attempts + 1 });
     // After a lost response, sync may have brought the document already.
     const document =

@@ -102,5 +102,11 @@ export const removeFromCollection = (ids: readonly string[], collectionId: strin
 export const deleteDocuments = (ids: readonly string[]): Promise<void> =>
     editDocuments(ids, () => ({ deletedAt: getTimestamp() }));
 
+/** Whether a document is deleted on this device but not yet on the server. */
+export const hasPendingDeletion = (): boolean =>
+    [...useDocumentsStore.getState().pending].some(
+        ([id, { errorCode }]) => !errorCode && !documentTable.get(id),
+    );
+
 export const restoreDocuments = (ids: readonly string[]): Promise<void> =>
     editDocuments(ids, () => ({ deletedAt: null }));

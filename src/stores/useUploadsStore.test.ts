@@ -12,7 +12,7 @@ import {
 
 import { MAX_SERVER_ERROR_COUNT, uploadTable, uploadWorker } from './uploadQueue';
 import { createCollection } from './useCollectionsStore';
-import { getDocument } from './useDocumentsStore';
+import { deleteDocuments, documentTable, getDocument } from './useDocumentsStore';
 import { useDownloadsStore } from './useDownloadsStore';
 import {
     enqueueAttachment,
@@ -101,6 +101,21 @@ test('a retry after a lost response makes no duplicate', async () => {
 
     expect(api.account.documents.getAll()).toHaveLength(1);
     expect(uploadTable.getAll()).toEqual([]);
+});
+
+test('a file that was deleted and added again offline stays in the library', async () => {
+    const deletedId = await enqueueFile(FILE);
+    await syncEverything();
+    api.isOffline = true;
+    await deleteDocuments([deletedId]);
+    const addedId = await enqueueFile(FILE);
+    await runQueue();
+
+    api.isOffline = false;
+    await runQueue();
+    await syncEverything();
+
+    expect(documentTable.getAll().map(({ id }) => id)).toEqual([addedId]);
 });
 
 test('a file goes into a collection that was created offline', async () => {

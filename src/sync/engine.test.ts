@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createCollection } from '@/src/stores/useCollectionsStore';
+import {
+    collectionTable,
+    createCollection,
+    deleteCollection,
+    renameCollection,
+} from '@/src/stores/useCollectionsStore';
 import {
     addToCollection,
     deleteDocuments,
@@ -112,6 +117,33 @@ describe('push', () => {
         await syncNow();
 
         expect(api.account.highlights.get('mark').note).toBe('Second');
+    });
+
+    test('keeps a paper in a collection that is created while another edit is in flight', async () => {
+        await updateDocument('paper', { year: 2020 });
+        const dispatch = api.dispatch.bind(api);
+        jest.spyOn(api, 'dispatch').mockImplementation(async (request) => {
+            if (request.method === 'put' && collectionTable.getAll().length === 0) {
+                await addToCollection(['paper'], await createCollection('Thesis'));
+            }
+            return dispatch(request);
+        });
+
+        await syncNow();
+
+        expect(api.account.documents.get('paper').collectionIds).toHaveLength(1);
+    });
+
+    test('keeps a new collection that takes the name of a deleted one', async () => {
+        api.account.collections.save(buildCollection({ id: 'deleted', name: 'Thesis' }));
+        await syncNow();
+        const newId = await createCollection('Thesis 2');
+        await deleteCollection('deleted');
+        await renameCollection(newId, 'Thesis');
+
+        await syncNow();
+
+        expect(collectionTable.getAll()).toMatchObject([{ id: newId, name: 'Thesis' }]);
     });
 
     test('an offline deletion stays deleted when the server has changed the document', async () => {

@@ -17,7 +17,7 @@ export interface SyncParticipant {
     /** Stores one page of changes after `cursor`. */
     pullPage(cursor: number, signal: AbortSignal): Promise<{ cursor: number; hasMore: boolean }>;
     /** Resolves to whether there was anything to push. */
-    pushEdits(signal: AbortSignal): Promise<boolean>;
+    pushNextBatch(signal: AbortSignal): Promise<boolean>;
     /** Whether the server is working on a record, so that a change is imminent. */
     isProcessing(): boolean;
     countPending(): number;
@@ -88,13 +88,22 @@ const pullTables = async (signal: AbortSignal): Promise<unknown[]> => {
     return errors;
 };
 
+/**
+ * Pushes one batch of the first table that has edits. Starting from the first table each time keeps
+ * an edit that is made during a sync from overtaking the new record that it references.
+ */
+const pushNextBatch = async (signal: AbortSignal): Promise<boolean> => {
+    for (const participant of participants.values()) {
+        if (await participant.pushNextBatch(signal)) return true;
+    }
+    return false;
+};
+
 const syncTables = async (signal: AbortSignal): Promise<void> => {
     let pullErrors = await pullTables(signal);
     let hasPushed = false;
     // A failed push stops here: a later table may reference the records that were not sent.
-    for (const participant of participants.values()) {
-        if (await participant.pushEdits(signal)) hasPushed = true;
-    }
+    while (await pushNextBatch(signal)) hasPushed = true;
     if (hasPushed) pullErrors = await pullTables(signal);
     if (pullErrors.length > 0) throw pullErrors[0];
 };
@@ -114,6 +123,9 @@ const recordWorker: Worker = createWorker(async (signal) => {
     const isProcessing = [...participants.values()].some((table) => table.isProcessing());
     recordWorker.schedule(isProcessing ? PROCESSING_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS);
 });
+
+/** Pulls and pushes every table, without the file transfers. */
+export const syncRecords = (): Promise<void> => recordWorker.run();
 
 /** Syncs shortly, so that a burst of edits becomes one request. */
 export const requestSync = (): void => recordWorker.schedule(EDIT_DEBOUNCE_MS);

@@ -54,16 +54,22 @@ const clampFutureEdits = <T>(store: EntryStore<T>): Promise<void> =>
             ),
     );
 
-/** Takes the oldest unrejected edit of each record. */
-const getNextBatch = <T extends SyncedRecord>(store: EntryStore<T>): PushItem<T>[] =>
-    store
+/**
+ * Takes the oldest unrejected edit of each record. Edits of the server's records go first, oldest
+ * first, so that a deletion or a renaming frees a unique name before another record takes it.
+ */
+const getNextBatch = <T extends SyncedRecord>(store: EntryStore<T>): PushItem<T>[] => {
+    const isNew = ({ id }: PushItem<T>): number => Number(!store.getEntry(id).serverRecord);
+    return store
         .getPendingEntries()
         .flatMap((entry) => {
             const edit = entry.edits.find(({ errorCode }) => !errorCode);
             const record = applyEdits(entry);
             return edit && record ? [{ ...edit, id: entry.id, record }] : [];
         })
+        .sort((a, b) => isNew(a) - isNew(b) || Date.parse(a.updatedAt) - Date.parse(b.updatedAt))
         .slice(0, MAX_BATCH_SIZE);
+};
 
 /** If the server refuses the whole request, bisects `items` to isolate the invalid ones. */
 const pushBatch = async <T>(
@@ -102,24 +108,20 @@ const applyResult = <T extends SyncedRecord>(
     );
 };
 
-/** Pushes until only rejected edits remain. Resolves to whether anything was sent. */
-export const pushEdits = async <T extends SyncedRecord>(
+/** Resolves to `false` if there was nothing to send. */
+export const pushNextBatch = async <T extends SyncedRecord>(
     store: EntryStore<T>,
     push: PushFunction<T>,
     signal: AbortSignal,
 ): Promise<boolean> => {
     await clampFutureEdits(store);
-    let items = getNextBatch(store);
-    const hasEdits = items.length > 0;
-    while (items.length > 0) {
-        const results = await pushBatch(push, items, signal);
-        const resultsById = new Map(results.map((result) => [result.id, result]));
-        await store.saveEntries(
-            items.map(({ id, editId }) =>
-                applyResult(store.getEntry(id), editId, resultsById.get(id)),
-            ),
-        );
-        items = getNextBatch(store);
-    }
-    return hasEdits;
+    const items = getNextBatch(store);
+    if (items.length === 0) return false;
+
+    const results = await pushBatch(push, items, signal);
+    const resultsById = new Map(results.map((result) => [result.id, result]));
+    await store.saveEntries(
+        items.map(({ id, editId }) => applyResult(store.getEntry(id), editId, resultsById.get(id))),
+    );
+    return true;
 };

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 /** Increment when a stored shape changes incompatibly, and migrate pending edits and uploads. */
 const FORMAT_VERSION = 1;
+/** On a phone, `multiGet` compares each key with every other, also across concurrent calls. */
+export const MAX_KEYS_PER_READ = 250;
 
 const getUserPrefix = (userId: string): string => `records/${userId}/`;
 
@@ -13,11 +15,19 @@ const getRecordKey = (userId: string, tableName: string, id: string): string =>
 const findKeys = async (prefix: string): Promise<string[]> =>
     (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 
+const readValues = async (keys: string[]): Promise<(readonly [string, string | null])[]> => {
+    const pairs = [];
+    for (let index = 0; index < keys.length; index += MAX_KEYS_PER_READ) {
+        pairs.push(...(await AsyncStorage.multiGet(keys.slice(index, index + MAX_KEYS_PER_READ))));
+    }
+    return pairs;
+};
+
 /** Reads every record of `userId`, grouped by table name. */
 export const readTables = async (userId: string): Promise<Map<string, unknown[]>> => {
     const prefix = getVersionPrefix(userId);
     const tables = new Map<string, unknown[]>();
-    for (const [key, value] of await AsyncStorage.multiGet(await findKeys(prefix))) {
+    for (const [key, value] of await readValues(await findKeys(prefix))) {
         if (value === null) continue;
         const tableName = key.slice(prefix.length, key.indexOf('/', prefix.length));
         const records = tables.get(tableName) ?? [];

@@ -9,7 +9,7 @@ import {
     type SyncedRecord,
 } from './entries';
 import { createEntryStore, type EntryStore } from './entryStore';
-import { pushEdits, type PushFunction } from './pushEdits';
+import { pushNextBatch, type PushFunction } from './pushEdits';
 
 export interface SyncedTableOptions<T> {
     name: string;
@@ -80,9 +80,9 @@ export const createSyncedTable = <T extends SyncedRecord>(
             await store.saveEntries(page.items.map(withServerRecord));
             return page;
         },
-        pushEdits: async (signal) => {
+        pushNextBatch: async (signal) => {
             await remapEdits?.(store);
-            return push ? pushEdits(store, push, signal) : false;
+            return push ? pushNextBatch(store, push, signal) : false;
         },
         isProcessing: () => !!isProcessing && getAll().some(isProcessing),
         countPending: () => store.useStore.getState().pending.size,
