@@ -98,7 +98,6 @@ test('dragging a scanned page changes its position', async ({ page, signIn }) =>
             .evaluate(async ({ src }: HTMLImageElement) => (await (await fetch(src)).blob()).size);
     const firstImageSize = await readImage(1);
 
-    await getButton(page, 'Move page 1').click({ trial: true });
     const target = await getButton(page, 'Move page 3').boundingBox();
     await getButton(page, 'Move page 1').hover();
     await page.mouse.down();

@@ -59,7 +59,7 @@ export const scenarios: Scenario[] = [
             const json = { ...(await response.json()), failedIndexes: ['arXiv', 'OpenAlex'] };
             await route.fulfill({ response, json });
         }),
-        'didn’t answer',
+        'No answer from',
     ),
     defineScenario(
         'loading',

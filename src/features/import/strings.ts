@@ -1,6 +1,6 @@
 export const importStrings = {
     title: 'Import a library',
-    headline: 'Bring your references with you',
+    headline: 'Bring your references',
     intro: 'Export a BibTeX or RIS file with up to 5,000 entries. Pincite keeps your citation keys and fetches the open PDFs.',
     exportTitle: 'How to export',
     exportSteps: {

@@ -38,7 +38,7 @@ export const paperSearchStrings = {
         emptyMessage: 'Try fewer words, or add the paper by its link or DOI.',
         resultCount_one: '{{count}} paper found',
         resultCount_other: '{{count}} papers found',
-        failedIndexes: '{{names}} didn’t answer, so some papers may be missing.',
+        failedIndexes: 'No answer from {{names}}. Some papers may be missing.',
         acknowledgement: 'Thank you to arXiv for use of its open access interoperability.',
     },
     result: {

@@ -26,7 +26,7 @@ const PaperResultCard: React.FC<PaperResultCardProps> = ({ paper, action }) => {
     const byline = joinLabels(
         isExpanded ? allAuthors : formatAuthors(paper.authors),
         paper.year,
-        paper.venue,
+        isExpanded && paper.venue,
     );
 
     return (

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { showConfirm } from '@/src/components/alert/dialogs';
 import Banner from '@/src/components/common/Banner';
 import Button from '@/src/components/common/Button';
+import IconButton from '@/src/components/common/IconButton';
 import RetryBanner from '@/src/components/common/RetryBanner';
 import TextField from '@/src/components/common/TextField';
 import Header from '@/src/components/headers/Header';
-import HeaderTextButton from '@/src/components/headers/HeaderTextButton';
 import Screen from '@/src/components/layout/Screen';
 import { showErrorToast } from '@/src/components/toast/showToast';
 import CollectionPicker from '@/src/features/library/components/CollectionPicker';
@@ -73,7 +73,13 @@ const AddLinkScreen: React.FC = () => {
             header={
                 <Header
                     title={t('link.title')}
-                    left={<HeaderTextButton label={t('common:cancel')} onPress={handleCancel} />}
+                    left={
+                        <IconButton
+                            icon="close"
+                            label={t('common:cancel')}
+                            onPress={handleCancel}
+                        />
+                    }
                 />
             }
             footer={

@@ -33,14 +33,17 @@ const ShareCard: React.FC<ShareCardProps> = ({ share, onRemove }) => {
             <View className="flex-row items-center gap-3">
                 <IconTile name={ICONS[share.kind]} />
                 <View className="flex-1 gap-0.5">
-                    <AppText variant="paperTitle" numberOfLines={3}>
+                    <AppText variant="bodyStrong" numberOfLines={3}>
                         {name}
                     </AppText>
                     {share.kind !== 'rejected' && (
                         <AppText variant="secondary" numberOfLines={1}>
                             {share.kind === 'pdf'
                                 ? joinLabels(t('pdf'), formatBytes(share.sizeBytes))
-                                : joinLabels(t('link'), formatHost(share.url))}
+                                : joinLabels(
+                                      t('link'),
+                                      share.url !== name && formatHost(share.url),
+                                  )}
                         </AppText>
                     )}
                 </View>

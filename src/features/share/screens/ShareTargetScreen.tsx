@@ -6,10 +6,10 @@ import { showConfirm } from '@/src/components/alert/dialogs';
 import AppText from '@/src/components/common/AppText';
 import Banner from '@/src/components/common/Banner';
 import Button from '@/src/components/common/Button';
+import IconButton from '@/src/components/common/IconButton';
 import RetryBanner from '@/src/components/common/RetryBanner';
 import TextField from '@/src/components/common/TextField';
 import Header from '@/src/components/headers/Header';
-import HeaderTextButton from '@/src/components/headers/HeaderTextButton';
 import Screen from '@/src/components/layout/Screen';
 import { showErrorToast } from '@/src/components/toast/showToast';
 import CollectionPicker from '@/src/features/library/components/CollectionPicker';
@@ -71,7 +71,8 @@ const ShareTargetScreen: React.FC = () => {
                 <Header
                     title={t('title')}
                     left={
-                        <HeaderTextButton
+                        <IconButton
+                            icon="close"
                             label={t('common:cancel')}
                             isDisabled={saving.isPending}
                             onPress={handleCancel}
