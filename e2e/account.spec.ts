@@ -110,7 +110,7 @@ test('exports the library as a ZIP archive', async ({ page, signIn }) => {
 
     const archive = await readFile(await (await downloadPromise).path(), 'latin1');
     expect(archive.slice(0, 2)).toBe('PK');
-    expect(archive.includes('.pdf')).toBe(true);
+    expect(archive.includes('.bib')).toBe(true);
 });
 
 test('signing out revokes the session', async ({ page, api, signIn }) => {

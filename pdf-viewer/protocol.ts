@@ -69,17 +69,26 @@ export interface Appearance {
     linkLabel: string;
 }
 
-export interface RangeRequest {
-    requestId: number;
+export interface ByteRange {
     begin: number;
     /** Exclusive. */
     end: number;
 }
 
+/** The limits of one RangeRequest, which the server enforces too. */
+export const MAX_REQUEST_RANGE_COUNT = 256;
+export const MAX_REQUEST_BYTES = 512 * 1024;
+
+export interface RangeRequest {
+    requestId: number;
+    ranges: ByteRange[];
+}
+
 /** Sent by the app. */
 export type ViewerCommand =
     | { type: 'open'; fileSize: number; destination: Destination }
-    | { type: 'provideRange'; requestId: number; base64: string }
+    /** `base64` encodes the requested ranges, concatenated. */
+    | { type: 'provideRanges'; requestId: number; base64: string }
     | { type: 'setAppearance'; appearance: Appearance }
     | { type: 'setHighlights'; highlights: ViewerHighlight[] }
     | { type: 'goTo'; destination: Destination }
@@ -94,7 +103,7 @@ export type ViewerCommand =
 /** Sent by the viewer page. */
 export type ViewerEvent =
     | { type: 'ready' }
-    | ({ type: 'rangeRequested' } & RangeRequest)
+    | ({ type: 'rangesRequested' } & RangeRequest)
     /** The destination of `open` is drawn. `pageLabels` are the ones that the PDF declares. */
     | { type: 'opened'; pageCount: number; pageLabels: string[] | null }
     | { type: 'openFailed'; reason: 'passwordProtected' | 'damaged' }

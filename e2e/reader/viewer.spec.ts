@@ -115,9 +115,15 @@ test('a large file is opened from a small part of its bytes', async ({ page }) =
 
     const host = await ViewerHost.open(page, pdf, { destination: CITATION });
 
-    const ranges = host.listEvents('rangeRequested');
-    const byteCount = ranges.reduce((sum, { begin, end }) => sum + end - begin, 0);
-    expect(byteCount).toBeLessThan(pdf.length / 10);
+    expect(host.countRequestedBytes()).toBeLessThan(pdf.length / 10);
+});
+
+test('a large file is opened with far fewer requests than it has pages', async ({ page }) => {
+    const pdf = generatePdf({ pages: Array(400).fill({ ...TWO_COLUMN_PAGE, imageSide: 160 }) });
+
+    const host = await ViewerHost.open(page, pdf, { destination: CITATION });
+
+    expect(host.listEvents('rangesRequested').length).toBeLessThan(80);
 });
 
 test('a file that is no PDF is reported as damaged', async ({ page }) => {

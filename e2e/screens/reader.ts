@@ -7,7 +7,7 @@ import { selectText } from '../reader/viewerActions';
 import { DOCUMENT_LIST_URL, NAP_TITLE } from '../support/library';
 import type { Scenario } from '../support/scenarios';
 
-const FILE_URL = '**/documents/*/file';
+const FILE_URL = '**/documents/*/file/ranges';
 
 const openHighlightedPaper = async (page: Page, api: APIRequestContext) => {
     await highlightText(api, {

@@ -8,13 +8,14 @@ import { applyAppearance } from './appearance';
 import { sendEvent, subscribeToCommands } from './bridge';
 import { DocumentViewer } from './documentViewer';
 import { loadOutline } from './links';
+import { RangeBatcher } from './rangeBatcher';
 import { BridgeRangeTransport, getChunkSize } from './rangeTransport';
 import { sortHighlightIds } from './readingOrder';
-import { EmbeddedDataFactory, readResource } from './resources';
+import { decodeBase64, EmbeddedDataFactory, readResource } from './resources';
 
 const container = document.getElementById('container') as HTMLDivElement;
 const documentViewer = new DocumentViewer(container);
-let transport: BridgeRangeTransport | undefined;
+const rangeBatcher = new RangeBatcher();
 
 /** Zoom is relative to the viewport's width, which is 0 until the app has laid the view out. */
 const waitForLayout = (): Promise<void> =>
@@ -29,10 +30,9 @@ const waitForLayout = (): Promise<void> =>
     });
 
 const openDocument = async (command: Extract<ViewerCommand, { type: 'open' }>): Promise<void> => {
-    transport = new BridgeRangeTransport(command.fileSize);
     try {
         const pdfDocument = await getDocument({
-            range: transport,
+            range: new BridgeRangeTransport(command.fileSize, rangeBatcher),
             rangeChunkSize: getChunkSize(command.fileSize),
             disableAutoFetch: true,
             disableStream: true,
@@ -57,8 +57,8 @@ const executeCommand = async (command: ViewerCommand): Promise<void> => {
     switch (command.type) {
         case 'open':
             return openDocument(command);
-        case 'provideRange':
-            return transport?.completeRead(command.requestId, command.base64);
+        case 'provideRanges':
+            return rangeBatcher.completeRequest(command.requestId, decodeBase64(command.base64));
         case 'setAppearance':
             documentViewer.linkLabel = command.appearance.linkLabel;
             return applyAppearance(command.appearance);

@@ -1,10 +1,8 @@
 import { PDFDataRangeTransport } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-import { sendEvent } from './bridge';
-import { decodeBase64 } from './resources';
+import { MAX_REQUEST_BYTES } from '../protocol';
+import type { RangeBatcher } from './rangeBatcher';
 
-/** pdf.js requests a whole file at once to repair it, so long ranges are read in parts. */
-const MAX_MESSAGE_BYTES = 512 * 1024;
 /** pdf.js parses a long object one chunk at a time, so a sequential read fetches this much. */
 const READ_AHEAD_BYTES = 64 * 1024;
 const SMALL_FILE_BYTES = 8 * 1024 * 1024;
@@ -16,24 +14,20 @@ const SMALL_FILE_BYTES = 8 * 1024 * 1024;
 export const getChunkSize = (fileSize: number): number =>
     (fileSize <= SMALL_FILE_BYTES ? 128 : 2) * 1024;
 
-/** Reads the PDF from the app in byte ranges. The app retries a failed read, so none rejects. */
+/** Gives pdf.js the byte ranges that it asks for. */
 export class BridgeRangeTransport extends PDFDataRangeTransport {
-    private readonly pendingReads = new Map<number, (bytes: Uint8Array) => void>();
-    private nextRequestId = 0;
     private previousEnd = -1;
     private readAhead: { begin: number; bytes: Uint8Array } = { begin: 0, bytes: new Uint8Array() };
 
-    constructor(fileSize: number) {
+    constructor(
+        fileSize: number,
+        private readonly batcher: RangeBatcher,
+    ) {
         super(fileSize, null);
     }
 
     override requestDataRange(begin: number, end: number): void {
         void this.readBuffered(begin, end).then((bytes) => this.onDataRange(begin, bytes));
-    }
-
-    completeRead(requestId: number, base64: string): void {
-        this.pendingReads.get(requestId)?.(decodeBase64(base64));
-        this.pendingReads.delete(requestId);
     }
 
     private async readBuffered(begin: number, end: number): Promise<Uint8Array> {
@@ -51,20 +45,13 @@ export class BridgeRangeTransport extends PDFDataRangeTransport {
         return bytes.slice(0, end - begin);
     }
 
+    /** pdf.js requests a whole file at once to repair it, so a long range is read in parts. */
     private async readRange(begin: number, end: number): Promise<Uint8Array> {
         const bytes = new Uint8Array(end - begin);
-        for (let offset = begin; offset < end; offset += MAX_MESSAGE_BYTES) {
-            const part = await this.readPart(offset, Math.min(end, offset + MAX_MESSAGE_BYTES));
-            bytes.set(part, offset - begin);
+        for (let offset = begin; offset < end; offset += MAX_REQUEST_BYTES) {
+            const partEnd = Math.min(end, offset + MAX_REQUEST_BYTES);
+            bytes.set(await this.batcher.readRange(offset, partEnd), offset - begin);
         }
         return bytes;
-    }
-
-    private readPart(begin: number, end: number): Promise<Uint8Array> {
-        const requestId = this.nextRequestId++;
-        return new Promise((resolve) => {
-            this.pendingReads.set(requestId, resolve);
-            sendEvent({ type: 'rangeRequested', requestId, begin, end });
-        });
     }
 }

@@ -28,18 +28,10 @@ export class ViewerHost {
     static async open(page: Page, pdf: Buffer, options: OpenOptions = {}): Promise<ViewerHost> {
         const { destination = { kind: 'page', page: 1 }, isMotionReduced = false } = options;
         const host = new ViewerHost(page, pdf);
-        // Messages cross in batches: a Playwright call costs far more than a WebView message.
-        await page.exposeFunction('postToHost', (messages: string[]) =>
-            host.receiveEvents(messages),
+        await page.exposeFunction('postToHost', (message: string) => host.receiveEvent(message));
+        await page.addInitScript(
+            'window.ReactNativeWebView = { postMessage: (message) => postToHost(message) }',
         );
-        await page.addInitScript(`
-            const outbox = [];
-            window.ReactNativeWebView = {
-                postMessage: (message) => {
-                    if (outbox.push(message) === 1) setTimeout(() => postToHost(outbox.splice(0)));
-                },
-            };
-        `);
         await page.goto(VIEWER_URL.href);
         await host.sendCommands(
             {
@@ -66,6 +58,12 @@ export class ViewerHost {
         return this.events.filter((event): event is EventOfType<Type> => event.type === type);
     }
 
+    countRequestedBytes(): number {
+        return this.listEvents('rangesRequested')
+            .flatMap(({ ranges }) => ranges)
+            .reduce((sum, { begin, end }) => sum + end - begin, 0);
+    }
+
     getLastEvent<Type extends ViewerEvent['type']>(type: Type): EventOfType<Type> | undefined {
         return this.listEvents(type).at(-1);
     }
@@ -85,17 +83,17 @@ export class ViewerHost {
         });
     }
 
-    private receiveEvents(messages: string[]): void {
-        const events = messages.map((message) => JSON.parse(message) as ViewerEvent);
-        this.events.push(...events);
+    private receiveEvent(message: string): void {
+        const event = JSON.parse(message) as ViewerEvent;
+        this.events.push(event);
         this.listeners.forEach((listener) => listener());
-        const replies = events
-            .filter((event) => event.type === 'rangeRequested')
-            .map(({ requestId, begin, end }): ViewerCommand => {
-                const base64 = this.pdf.toString('base64', begin, end);
-                return { type: 'provideRange', requestId, base64 };
-            });
-        // The page may close while it still prefetches.
-        this.sendCommands(...replies).catch(() => undefined);
+        if (event.type === 'rangesRequested') {
+            const parts = event.ranges.map(({ begin, end }) => this.pdf.subarray(begin, end));
+            const base64 = Buffer.concat(parts).toString('base64');
+            // The page may close while it still prefetches.
+            this.sendCommands({ type: 'provideRanges', requestId: event.requestId, base64 }).catch(
+                () => undefined,
+            );
+        }
     }
 }

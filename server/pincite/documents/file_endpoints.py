@@ -8,6 +8,7 @@ from pincite.dependencies import AppContext, DatabaseSession
 from pincite.documents import uploads
 from pincite.documents.downloads import create_file_response, get_file_key
 from pincite.documents.files import MAX_FILE_BYTES
+from pincite.documents.ranges import ByteRangesQuery, create_ranges_response
 from pincite.documents.repository import get_live_document
 from pincite.documents.schemas import (
     DocumentResponse,
@@ -72,6 +73,18 @@ async def attach_file(
 async def download_file(request: Request, document: LiveDocument, context: AppContext) -> Response:
     """Supports `Range`. The ETag is the quoted `fileVersion`."""
     return await create_file_response(context, document, request.headers)
+
+
+@router.post(
+    "/{document_id}/file/ranges",
+    response_class=Response,
+    responses={200: {"content": {"application/octet-stream": {}}}},
+)
+async def read_file_ranges(
+    body: ByteRangesQuery, document: LiveDocument, context: AppContext
+) -> Response:
+    """Returns the ranges concatenated, or 409 if `fileVersion` is not the current one."""
+    return await create_ranges_response(context, document, body)
 
 
 @router.get(

@@ -12,6 +12,8 @@ from obstore.store import LocalStore, S3Store
 from pincite.settings import Settings
 
 STREAM_CHUNK_BYTES = 256 * 1024
+# Ranges this close are read together. The default of 1 MB would read most of a large file.
+MAX_COALESCED_GAP_BYTES = 16 * 1024
 # S3's minimum part size. Two parts in flight bound an upload's memory.
 UPLOAD_PART_BYTES = 5 * 1024 * 1024
 UPLOAD_CONCURRENCY = 2
@@ -34,6 +36,14 @@ class FileStorage:
             key, options={"range": byte_range} if byte_range else None
         )
         return (bytes(chunk) async for chunk in result.stream(STREAM_CHUNK_BYTES))
+
+    async def read_ranges(self, key: str, byte_ranges: list[tuple[int, int]]) -> bytes:
+        """Returns the bytes `[start, end)` of each range, concatenated."""
+        starts, ends = zip(*byte_ranges, strict=True)
+        parts = await self._store.get_ranges_async(
+            key, starts=starts, ends=ends, coalesce=MAX_COALESCED_GAP_BYTES
+        )
+        return b"".join(parts)
 
     @asynccontextmanager
     async def download_file(self, key: str) -> AsyncIterator[Path]:

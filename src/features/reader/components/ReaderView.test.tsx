@@ -8,6 +8,7 @@ import { emitViewerEvent, getWebView, pressButton, setUpReader } from '@/src/tes
 
 const POSITION = { page: 7, left: 0, top: 0.4, zoom: 2 };
 const CITATION = { page: 2, bbox: [[0.1, 0.2, 0.5, 0.22]], quote: 'Naps help.', fileVersion: 1 };
+const RANGE = { begin: 1, end: 4 };
 const LOCATE_ROUTE = '/documents/{document_id}/locate';
 
 const setOnline = (isOnline: boolean) => act(async () => useSyncStore.setState({ isOnline }));
@@ -75,9 +76,12 @@ describe('without a connection', () => {
         await setOnline(false);
         await openReader();
 
-        await emitViewerEvent({ type: 'rangeRequested', requestId: 3, begin: 1, end: 4 });
+        await emitViewerEvent({ type: 'rangesRequested', requestId: 3, ranges: [RANGE] });
 
-        expect(getLastCommand('provideRange')).toMatchObject({ requestId: 3, base64: btoa('PDF') });
+        expect(getLastCommand('provideRanges')).toMatchObject({
+            requestId: 3,
+            base64: btoa('PDF'),
+        });
     });
 
     it('asks for a download of a paper that has no offline copy', async () => {
@@ -116,7 +120,7 @@ describe('without a connection', () => {
         api.isOffline = true;
         await setOnline(false);
 
-        await emitViewerEvent({ type: 'rangeRequested', requestId: 1, begin: 0, end: 4 });
+        await emitViewerEvent({ type: 'rangesRequested', requestId: 1, ranges: [RANGE] });
 
         expect(await screen.findByText(/Some pages can’t load/)).toBeOnTheScreen();
         expect(getWebView()).toBeOnTheScreen();

@@ -1,16 +1,15 @@
-import { fromByteArray } from 'base64-js';
-
 import type { RangeRequest, ReadingPosition, ViewerCommand } from '@/pdf-viewer/protocol';
 import { type ApiError, toApiError } from '@/src/api/ApiError';
 import type { WebViewHandle } from '@/src/services/types';
 
-import { type PdfFile, readFileRange } from './pdfFile';
-import { RangeQueue } from './RangeQueue';
+import { readFileRanges } from './fileRanges';
+import type { PdfFile } from './pdfFile';
+import { RangeServer } from './RangeServer';
 
 /** The app's end of the bridge: sends commands, and serves the bytes of `file` to the page. */
 export class ViewerConnection {
     private webView: WebViewHandle | null = null;
-    private rangeQueue: RangeQueue | null = null;
+    private rangeServer: RangeServer | null = null;
     private position: ReadingPosition | null = null;
 
     constructor(
@@ -28,7 +27,7 @@ export class ViewerConnection {
 
     readonly retryReads = (): void => {
         this.onReadErrorChange(null);
-        this.rangeQueue?.resume();
+        void this.rangeServer?.retryFailedRequests();
     };
 
     /** `file` must have the same bytes as before, as when its download has finished. */
@@ -47,24 +46,20 @@ export class ViewerConnection {
     /** Call for each new page. Request ids restart there, so older replies are discarded. */
     startServing(): void {
         this.stopServing();
-        const rangeQueue = new RangeQueue({
-            serveRange: async ({ requestId, begin, end }) => {
-                const base64 = fromByteArray(await readFileRange(this.file, begin, end));
-                if (this.rangeQueue === rangeQueue) {
-                    this.sendCommand({ type: 'provideRange', requestId, base64 });
-                }
-            },
+        this.rangeServer = new RangeServer({
+            readRanges: (ranges) => readFileRanges(this.file, ranges),
+            onData: (requestId, base64) =>
+                this.sendCommand({ type: 'provideRanges', requestId, base64 }),
             onError: (error) => this.onReadErrorChange(toApiError(error)),
         });
-        this.rangeQueue = rangeQueue;
     }
 
     stopServing(): void {
-        this.rangeQueue?.close();
-        this.rangeQueue = null;
+        this.rangeServer?.close();
+        this.rangeServer = null;
     }
 
-    serveRange(request: RangeRequest): void {
-        this.rangeQueue?.enqueue(request);
+    serveRanges(request: RangeRequest): void {
+        void this.rangeServer?.serveRequest(request);
     }
 }

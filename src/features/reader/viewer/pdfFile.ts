@@ -1,17 +1,5 @@
-import { ApiError } from '@/src/api/ApiError';
-import {
-    getApiUrl,
-    getAuthHeaders,
-    httpClient,
-    REQUEST_TIMEOUT_MS,
-    runRequest,
-} from '@/src/api/client';
-import type { Document, Route } from '@/src/api/types';
-import { getServices } from '@/src/services/registry';
+import type { Document } from '@/src/api/types';
 import type { Download } from '@/src/stores/useDownloadsStore';
-import { requestSync } from '@/src/sync/engine';
-
-const FILE_ROUTE = '/documents/{document_id}/file' satisfies Route<'get'>;
 
 export interface PdfFile {
     documentId: string;
@@ -34,41 +22,4 @@ export const selectPdfFile = (
     return fileVersion > 0
         ? { documentId, fileVersion, sizeBytes: fileSizeBytes, path: null }
         : null;
-};
-
-const fetchRange = (
-    { documentId, fileVersion }: PdfFile,
-    begin: number,
-    end: number,
-): Promise<Uint8Array> =>
-    runRequest('get', FILE_ROUTE, async () => {
-        const { data, headers } = await httpClient.get<ArrayBuffer>(
-            getApiUrl(FILE_ROUTE, { document_id: documentId }),
-            {
-                headers: { ...getAuthHeaders(), Range: `bytes=${begin}-${end - 1}` },
-                responseType: 'arraybuffer',
-                timeout: REQUEST_TIMEOUT_MS,
-            },
-        );
-        if (headers.etag && !String(headers.etag).endsWith(`"${fileVersion}"`)) {
-            // The sync brings the new `fileVersion`, which reopens the reader.
-            requestSync();
-            throw new ApiError('file_replaced');
-        }
-        return new Uint8Array(data);
-    });
-
-export const readFileRange = async (
-    file: PdfFile,
-    begin: number,
-    end: number,
-): Promise<Uint8Array> => {
-    const bytes = file.path
-        ? await getServices().files.readBytes(file.path, begin, end - begin)
-        : await fetchRange(file, begin, end);
-    // A truncated file returns another length, which would corrupt pdf.js's copy.
-    if (bytes.length !== end - begin) {
-        throw new ApiError('unknown');
-    }
-    return bytes;
 };

@@ -75,8 +75,8 @@ export const usePdfViewer = ({
 
     const handleMessage = (message: string) => {
         const event = JSON.parse(message) as ViewerEvent;
-        if (event.type === 'rangeRequested') {
-            connection.serveRange(event);
+        if (event.type === 'rangesRequested') {
+            connection.serveRanges(event);
             return;
         }
         if (event.type === 'ready') {
