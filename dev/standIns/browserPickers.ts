@@ -48,6 +48,9 @@ export const browserScanner: Scanner = {
             'On a phone this opens Settings. Here, allow the camera in the site settings.',
         ),
     scanPages: async (maxPageCount) => {
+        if (localStorage.getItem('scanner:mode') === 'unavailable') {
+            throw new Error('The document scanner is off: scanner:mode=unavailable');
+        }
         const files = await chooseFiles('image/*', maxPageCount > 1);
         return files.map((file) => URL.createObjectURL(file));
     },

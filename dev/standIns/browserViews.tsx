@@ -15,6 +15,8 @@ import type {
     ViewComponents,
 } from '@/src/services/types';
 
+import BrowserCameraPreview from './BrowserCameraPreview';
+
 const FILL_STYLE: CSSProperties = {
     flex: 1,
     width: '100%',
@@ -130,5 +132,6 @@ export const browserViews: ViewComponents = {
     BundledWebView,
     RemoteWebView,
     AuthenticatedImage,
+    CameraPreview: BrowserCameraPreview,
     clearImageCache: async () => void (await caches.delete(IMAGE_CACHE_NAME)),
 };

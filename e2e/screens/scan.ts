@@ -34,6 +34,24 @@ export const scenarios: Scenario[] = [
             await expect(page.getByText('No pages yet')).toBeVisible();
         },
     },
+    {
+        name: 'plain-camera',
+        account: 'empty',
+        prepare: async ({ page }) => {
+            await page.context().grantPermissions(['camera']);
+            await page.evaluate(() => localStorage.setItem('scanner:mode', 'unavailable'));
+            await page.evaluate(() => {
+                navigator.mediaDevices.getUserMedia = async () => {
+                    const canvas = document.createElement('canvas');
+                    canvas.getContext('2d')?.fillRect(0, 0, canvas.width, canvas.height);
+                    return canvas.captureStream();
+                };
+            });
+            await chooseAddAction(page, 'Scan pages');
+            await getButton(page, 'Take photo').click();
+            await expect(page.getByRole('heading', { name: '1 page' })).toBeVisible();
+        },
+    },
     defineReviewScenario('review', (page) =>
         page.getByRole('textbox', { name: 'Name' }).fill('Seminar handout, week 3'),
     ),

@@ -34,10 +34,23 @@ export interface AuthenticatedImageProps {
     cacheKey: string;
 }
 
+export interface CameraHandle {
+    /** Resolves to a temporary image URI for `importFile`. Call only after `onReady`. */
+    takePhoto(): Promise<string>;
+}
+
+/** Fills its parent with the back camera's picture. Needs the camera permission. */
+export interface CameraPreviewProps {
+    ref?: Ref<CameraHandle>;
+    onReady: () => void;
+    onError: () => void;
+}
+
 export interface ViewComponents {
     BundledWebView: ComponentType<BundledWebViewProps>;
     RemoteWebView: ComponentType<RemoteWebViewProps>;
     AuthenticatedImage: ComponentType<AuthenticatedImageProps>;
+    CameraPreview: ComponentType<CameraPreviewProps>;
     /** Deletes the images that `AuthenticatedImage` has cached. */
     clearImageCache(): Promise<void>;
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type {
     AppServices,
     BundledWebViewProps,
+    CameraPreviewProps,
     RemoteWebViewProps,
     SharedItem,
     Unsubscribe,
@@ -45,6 +46,11 @@ const createFakeSecureStore = () => {
         setItem: async (key: string, value: string) => void items.set(key, value),
         deleteItem: async (key: string) => void items.delete(key),
     };
+};
+
+const FakeCameraPreview = ({ ref, ...props }: CameraPreviewProps) => {
+    useImperativeHandle(ref, () => ({ takePhoto: async () => 'camera-photo' }));
+    return createElement(View, { ...props, testID: 'camera' });
 };
 
 /**
@@ -114,6 +120,7 @@ export const createFakeServices = () => {
         postWebViewMessage,
         RemoteWebView: (props: RemoteWebViewProps) => createElement(View, props),
         AuthenticatedImage: () => null,
+        CameraPreview: FakeCameraPreview,
         clearImageCache: jest.fn().mockResolvedValue(undefined),
     };
 };

@@ -28,8 +28,12 @@ export const scanStrings = {
             'Pincite needs the camera to photograph the pages you scan. Allow it in Settings, then come back.',
     },
     unavailable: {
-        title: 'The scanner didn’t open',
+        title: 'The camera didn’t open',
         message: 'Try again, or photograph the pages with your camera app and choose them here.',
+    },
+    photo: {
+        hint: 'Fill the frame with one page, flat and in good light.',
+        take: 'Take photo',
     },
     page: {
         name: 'Page {{number}}',

@@ -13,18 +13,22 @@ const PHOTO_MIME_TYPES = ['image/jpeg', 'image/png', 'image/heic'];
 export type CameraFailure = 'denied' | 'unavailable';
 
 export interface PageCapture {
-    status: 'idle' | 'capturing' | CameraFailure;
+    /** `photographing` means that the scanner did not open, and the plain camera replaces it. */
+    status: 'idle' | 'capturing' | 'photographing' | CameraFailure;
     /** Opens the camera to append pages or to retake one. Resolves to whether the user cancelled. */
     capturePages(replacedPath?: string): Promise<boolean>;
     /** Appends images from the file picker, for a device whose scanner cannot be used. */
     choosePhotos(): Promise<void>;
+    /** Stores a photo from the plain camera. Rejects if that fails. */
+    addPhoto(uri: string): Promise<void>;
+    closePlainCamera(status: 'idle' | 'unavailable'): void;
 }
 
-/** Neither action rejects. */
 export function usePageCapture(): PageCapture {
     const { t } = useTranslation('scan');
     const { scanner, documentPicker } = getServices();
     const [status, setStatus] = useState<PageCapture['status']>('idle');
+    const [retakenPath, setRetakenPath] = useState<string>();
 
     // The user may return from Settings with the permission granted.
     useEffect(() => {
@@ -44,12 +48,14 @@ export function usePageCapture(): PageCapture {
         });
     };
 
-    const openScanner = async (maxPageCount: number): Promise<string[] | CameraFailure> => {
+    const openScanner = async (
+        maxPageCount: number,
+    ): Promise<string[] | 'denied' | 'photographing'> => {
         try {
             const isGranted = await scanner.requestCameraPermission();
             return isGranted ? await scanner.scanPages(maxPageCount) : 'denied';
         } catch {
-            return 'unavailable';
+            return 'photographing';
         }
     };
 
@@ -58,6 +64,7 @@ export function usePageCapture(): PageCapture {
         const freePageCount = MAX_PAGE_COUNT - getScan().pagePaths.length;
         const outcome = await openScanner(replacedPath ? 1 : freePageCount);
         if (typeof outcome === 'string') {
+            setRetakenPath(replacedPath);
             setStatus(outcome);
             return false;
         }
@@ -72,5 +79,10 @@ export function usePageCapture(): PageCapture {
             .then((photos) => storePages(photos.map(({ uri }) => uri)))
             .catch(showErrorToast);
 
-    return { status, capturePages, choosePhotos };
+    const addPhoto = async (uri: string) => {
+        await storePages([uri], retakenPath);
+        if (retakenPath || getScan().pagePaths.length >= MAX_PAGE_COUNT) setStatus('idle');
+    };
+
+    return { status, capturePages, choosePhotos, addPhoto, closePlainCamera: setStatus };
 }

@@ -51,19 +51,48 @@ test('requests background time even if Live Activities are disabled', async () =
     expect(mockIsRunning).toBe(true);
 });
 
-test('shows an ongoing notification and no Live Activity on Android', async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
+describe('on Android', () => {
+    beforeEach(() => {
+        jest.replaceProperty(Platform, 'OS', 'android');
+        jest.useFakeTimers();
+    });
+    afterEach(() => jest.useRealTimers());
 
-    await createAnswerProgress().show('a', CONTENT);
+    test('shows an ongoing notification and no Live Activity', async () => {
+        void createAnswerProgress().show('a', CONTENT);
+        await jest.runAllTimersAsync();
 
-    expect(answerActivity.start).not.toHaveBeenCalled();
-    expect(BackgroundService.start).toHaveBeenCalledWith(
-        expect.any(Function),
-        expect.objectContaining({
-            linkingURI: CONTENT.deepLink,
-            foregroundServiceType: ['shortService'],
-        }),
-    );
+        expect(answerActivity.start).not.toHaveBeenCalled();
+        expect(BackgroundService.start).toHaveBeenCalledWith(
+            expect.any(Function),
+            expect.objectContaining({
+                linkingURI: CONTENT.deepLink,
+                foregroundServiceType: ['shortService'],
+            }),
+        );
+    });
+
+    test('does not stop a service that is still starting', async () => {
+        const progress = createAnswerProgress();
+        void progress.show('a', CONTENT);
+        await jest.advanceTimersByTimeAsync(10);
+
+        void progress.end('a');
+        await jest.advanceTimersByTimeAsync(10);
+
+        expect(mockIsRunning).toBe(true);
+    });
+
+    test('restarts a service that the system has timed out', async () => {
+        const progress = createAnswerProgress();
+        void progress.show('a', CONTENT);
+        await jest.advanceTimersByTimeAsync(180_000);
+
+        void progress.show('a', CONTENT);
+        await jest.runAllTimersAsync();
+
+        expect(BackgroundService.start).toHaveBeenCalledTimes(2);
+    });
 });
 
 test('keeps background time until the last answer ends', async () => {

@@ -1,40 +1,18 @@
 import type { LiveActivity } from 'expo-widgets';
 import { Platform } from 'react-native';
-import BackgroundService from 'react-native-background-actions';
 
 import colors from '@/colors.json';
 
 import type { AnswerProgress, AnswerProgressContent } from '../types';
 import { answerActivity, type AnswerActivityProps } from './answerActivity';
+import {
+    runBackgroundService,
+    stopBackgroundService,
+    subscribeToExpiration,
+} from './backgroundService';
 
 /** iOS marks a Live Activity as outdated when the suspended app has not updated it for this long. */
 const STALE_AFTER_MS = 2 * 60 * 1000;
-
-/** On Android this is a foreground service with an ongoing notification; on iOS, background time. */
-const updateBackgroundService = async (
-    content: AnswerProgressContent | undefined,
-): Promise<void> => {
-    if (!content) {
-        return BackgroundService.isRunning() ? BackgroundService.stop() : undefined;
-    }
-    const notification = {
-        taskTitle: content.status,
-        taskDesc: content.title,
-        linkingURI: content.deepLink,
-    };
-    if (BackgroundService.isRunning()) {
-        return BackgroundService.updateNotification(notification);
-    }
-    // The task never settles: the answer streams elsewhere, and `stop()` ends the service.
-    return BackgroundService.start(() => new Promise(() => {}), {
-        ...notification,
-        taskName: 'answer',
-        taskIcon: { name: 'notification_icon', type: 'drawable' },
-        color: colors.light.primary,
-        progressBar: { max: 1, value: 0, indeterminate: true },
-        foregroundServiceType: ['shortService'],
-    });
-};
 
 export const createAnswerProgress = (): AnswerProgress => {
     const contentByAnswerId = new Map<string, AnswerProgressContent>();
@@ -54,7 +32,10 @@ export const createAnswerProgress = (): AnswerProgress => {
     };
 
     const refreshService = () =>
-        enqueueOperation(() => updateBackgroundService([...contentByAnswerId.values()].at(-1)));
+        enqueueOperation(() => {
+            const latestContent = [...contentByAnswerId.values()].at(-1);
+            return latestContent ? runBackgroundService(latestContent) : stopBackgroundService();
+        });
 
     const showActivity = async (
         answerId: string,
@@ -71,7 +52,7 @@ export const createAnswerProgress = (): AnswerProgress => {
     };
 
     // After iOS ends the background time, the next `show` has to request it again.
-    BackgroundService.on('expiration', () => enqueueOperation(() => BackgroundService.stop()));
+    subscribeToExpiration(() => enqueueOperation(stopBackgroundService));
 
     return {
         show: (answerId, content) => {

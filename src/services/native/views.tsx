@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 import { Image } from 'expo-image';
 import { type FC, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
-import { WebView } from 'react-native-webview';
+import { WebView, type WebViewProps } from 'react-native-webview';
 
 import type {
     AuthenticatedImageProps,
@@ -9,12 +9,22 @@ import type {
     RemoteWebViewProps,
     ViewComponents,
 } from '../types';
+import CameraPreview from './CameraPreview';
 
 /**
  * The library hands any URL outside `originWhitelist` to the operating system, so every origin is
  * listed and `onShouldStartLoadWithRequest` decides.
  */
 const ALL_ORIGINS = ['*'];
+/** An empty `menuItems` hides the menu only on Android: iOS takes it for the unset default. */
+const IOS_SELECTION_MENU_ITEMS: WebViewProps['suppressMenuItems'] = [
+    'copy',
+    'select',
+    'selectAll',
+    'lookup',
+    'translate',
+    'share',
+];
 const TRANSPARENT_STYLE = { backgroundColor: 'transparent' };
 const FILL_STYLE = { flex: 1 };
 
@@ -67,6 +77,7 @@ const BundledWebView: FC<BundledWebViewProps> = ({
             textZoom={100}
             allowsLinkPreview={false}
             menuItems={[]}
+            suppressMenuItems={IOS_SELECTION_MENU_ITEMS}
             onMessage={(event) => onMessage(event.nativeEvent.data)}
             onError={onError}
             onContentProcessDidTerminate={onProcessTerminated}
@@ -104,6 +115,7 @@ export const views: ViewComponents = {
     BundledWebView,
     RemoteWebView,
     AuthenticatedImage,
+    CameraPreview,
     clearImageCache: async () =>
         void (await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()])),
 };

@@ -56,12 +56,26 @@ describe('without the camera', () => {
 
         expect(screen.getByRole('button', { name: 'Open camera' })).toBeTruthy();
     });
+});
 
-    test('takes photos when the scanner is unavailable', async () => {
-        services.scanner.requestCameraPermission.mockResolvedValue(true);
+describe('without the document scanner', () => {
+    beforeEach(async () => {
         services.scanner.scanPages.mockRejectedValueOnce(new Error('No Play services'));
-        services.documentPicker.pickFiles.mockResolvedValue([{ uri: 'photo' }]);
         await renderScan();
+    });
+
+    test('photographs pages with the plain camera', async () => {
+        fireEvent(screen.getByTestId('camera'), 'ready');
+
+        await pressButton('Take photo');
+        await pressButton('Take photo');
+
+        expect(readPageUris()).toEqual(['camera-photo', 'camera-photo']);
+    });
+
+    test('takes chosen photos when the plain camera fails too', async () => {
+        services.documentPicker.pickFiles.mockResolvedValue([{ uri: 'photo' }]);
+        fireEvent(screen.getByTestId('camera'), 'error');
 
         await pressButton('Choose photos instead');
 

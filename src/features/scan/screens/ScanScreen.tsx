@@ -23,6 +23,7 @@ import { MAX_TITLE_LENGTH } from '@/src/stores/useUploadsStore';
 
 import CameraNotice from '../components/CameraNotice';
 import PageList from '../components/PageList';
+import PlainCamera from '../components/PlainCamera';
 import { usePageCapture } from '../usePageCapture';
 import { discardScan, MAX_PAGE_COUNT, renameScan, saveScan, useScan } from '../useScanStore';
 
@@ -32,7 +33,7 @@ const ScanScreen: React.FC = () => {
     const isFocused = useIsFocused();
     const collectionId = useFilteredCollection()?.id;
     const { name, pagePaths } = useScan();
-    const { status, capturePages, choosePhotos } = usePageCapture();
+    const { status, capturePages, choosePhotos, addPhoto, closePlainCamera } = usePageCapture();
     const [restoredPaths] = useState(pagePaths);
     const hasPages = pagePaths.length > 0;
     const isFull = pagePaths.length >= MAX_PAGE_COUNT;
@@ -73,7 +74,18 @@ const ScanScreen: React.FC = () => {
             ],
         });
     };
-    useBackHandler(hasPages && isFocused, handleCancel);
+    useBackHandler(hasPages && isFocused && status !== 'photographing', handleCancel);
+
+    if (status === 'photographing') {
+        return (
+            <PlainCamera
+                pageCount={pagePaths.length}
+                onCapture={addPhoto}
+                onError={() => closePlainCamera('unavailable')}
+                onClose={() => closePlainCamera('idle')}
+            />
+        );
+    }
 
     const cameraNotice = (status === 'denied' || status === 'unavailable') && (
         <CameraNotice
