@@ -4,7 +4,7 @@ import type { Document } from '@/src/api/types';
 
 import { highlightText, openPaper, pressButton, pressPaper } from '../reader/readerActions';
 import { selectText } from '../reader/viewerActions';
-import { DOCUMENT_LIST_URL, NAP_TITLE } from '../support/library';
+import { DOCUMENT_LIST_URL, fetchDocuments, NAP_TITLE } from '../support/library';
 import type { Scenario } from '../support/scenarios';
 
 const FILE_URL = '**/documents/*/file/ranges';
@@ -136,6 +136,18 @@ const sampleScenarios: Omit<Scenario, 'account'>[] = [
             failureCode: 'damaged_pdf',
         }),
         prepare: pressPaperUntil('Couldn’t get this paper'),
+    },
+    {
+        name: 'removed',
+        prepare: async ({ page, api }) => {
+            await openPaper(page);
+            const paper = (await fetchDocuments(api)).find(({ title }) => title === NAP_TITLE);
+            await api.delete(`/documents/${paper?.id}`);
+            // Reconnecting starts a sync.
+            await page.context().setOffline(true);
+            await page.context().setOffline(false);
+            await page.getByText('Source removed').waitFor();
+        },
     },
     {
         name: 'loading',

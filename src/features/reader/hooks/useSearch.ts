@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import type { SearchResult } from '@/pdf-viewer/protocol';
@@ -19,11 +20,12 @@ export interface Search {
 export const useSearch = ({ state, sendCommand }: PdfViewer): Search => {
     const [isActive, setIsActive] = useState(false);
     const [query, setQuery] = useState('');
+    const isFocused = useIsFocused();
     const isOpened = state.status === 'opened';
     const activeQuery = isActive ? query.trim() : '';
     const end = () => setIsActive(false);
 
-    useBackHandler(isActive, end);
+    useBackHandler(isActive && isFocused, end);
 
     useEffect(() => {
         if (isOpened) {
