@@ -1,19 +1,26 @@
 import { createAnswerProgress } from './native/answerProgress';
+import AuthenticatedImage, { clearImageCache } from './native/AuthenticatedImage';
 import { backgroundTask } from './native/backgroundTask';
+import BundledWebView from './native/BundledWebView';
+import CameraPreview from './native/CameraPreview';
 import { documentPicker } from './native/documentPicker';
 import { fileStorage } from './native/fileStorage';
 import { createNetwork } from './native/network';
 import { notifications } from './native/notifications';
 import { pdfPrinter } from './native/pdfPrinter';
+import RemoteWebView from './native/RemoteWebView';
 import { scanner } from './native/scanner';
 import { secureStore } from './native/secureStore';
 import { shareIntent } from './native/shareIntent';
 import { shareSheet } from './native/shareSheet';
-import { views } from './native/views';
 import type { PlatformCapabilities } from './types';
 
 export const createNativeCapabilities = (apiUrl: string): PlatformCapabilities => ({
-    ...views,
+    BundledWebView,
+    RemoteWebView,
+    AuthenticatedImage,
+    CameraPreview,
+    clearImageCache,
     files: fileStorage,
     secureStore,
     documentPicker,

@@ -3,7 +3,9 @@ import { Image } from 'expo-image';
 import { createRef } from 'react';
 
 import type { WebViewHandle } from '../types';
-import { views } from './views';
+import AuthenticatedImage from './AuthenticatedImage';
+import BundledWebView from './BundledWebView';
+import RemoteWebView from './RemoteWebView';
 
 const mockPostMessage = jest.fn();
 
@@ -24,8 +26,6 @@ jest.mock('react-native-webview', () => {
     };
 });
 
-const { AuthenticatedImage, BundledWebView, RemoteWebView } = views;
-
 const renderBundledPage = async () => {
     const props = {
         ref: createRef<WebViewHandle>(),
@@ -43,13 +43,19 @@ test('loads the bundled page from its local file', async () => {
     expect(webView.props.source).toEqual({ uri: 'file:///cache/viewer.html' });
 });
 
-test('passes messages in both directions', async () => {
-    const { webView, ref, onMessage } = await renderBundledPage();
+test('passes on a message from the page', async () => {
+    const { webView, onMessage } = await renderBundledPage();
 
     fireEvent(webView, 'message', { nativeEvent: { data: 'ready' } });
-    ref.current?.postMessage('open');
 
     expect(onMessage).toHaveBeenCalledWith('ready');
+});
+
+test('posts a message to the page', async () => {
+    const { ref } = await renderBundledPage();
+
+    ref.current?.postMessage('open');
+
     expect(mockPostMessage).toHaveBeenCalledWith('open');
 });
 

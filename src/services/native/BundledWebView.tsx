@@ -1,21 +1,10 @@
 import { Asset } from 'expo-asset';
-import { Image } from 'expo-image';
 import { type FC, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { WebView, type WebViewProps } from 'react-native-webview';
 
-import type {
-    AuthenticatedImageProps,
-    BundledWebViewProps,
-    RemoteWebViewProps,
-    ViewComponents,
-} from '../types';
-import CameraPreview from './CameraPreview';
+import type { BundledWebViewProps } from '../types';
+import { ALL_ORIGINS } from './webViewOrigins';
 
-/**
- * The library hands any URL outside `originWhitelist` to the operating system, so every origin is
- * listed and `onShouldStartLoadWithRequest` decides.
- */
-const ALL_ORIGINS = ['*'];
 /** An empty `menuItems` hides the menu only on Android: iOS takes it for the unset default. */
 const IOS_SELECTION_MENU_ITEMS: WebViewProps['suppressMenuItems'] = [
     'copy',
@@ -26,7 +15,6 @@ const IOS_SELECTION_MENU_ITEMS: WebViewProps['suppressMenuItems'] = [
     'share',
 ];
 const TRANSPARENT_STYLE = { backgroundColor: 'transparent' };
-const FILL_STYLE = { flex: 1 };
 
 /** In an Android release build the asset is a resource, which has to be copied to a file first. */
 const useAssetFileUri = (asset: number | string, onError: () => void): string | null => {
@@ -86,36 +74,4 @@ const BundledWebView: FC<BundledWebViewProps> = ({
     );
 };
 
-const RemoteWebView: FC<RemoteWebViewProps> = ({ url, accessibilityLabel, onLoad, onError }) => (
-    <WebView
-        source={{ uri: url }}
-        accessibilityLabel={accessibilityLabel}
-        originWhitelist={ALL_ORIGINS}
-        onShouldStartLoadWithRequest={(request) => /^https?:/i.test(request.url)}
-        incognito
-        onLoad={onLoad}
-        onError={onError}
-        onContentProcessDidTerminate={onError}
-        onRenderProcessGone={onError}
-    />
-);
-
-const AuthenticatedImage: FC<AuthenticatedImageProps> = ({ url, headers, cacheKey }) => (
-    <Image
-        source={{ uri: url, headers, cacheKey }}
-        recyclingKey={cacheKey}
-        cachePolicy="memory-disk"
-        contentFit="cover"
-        contentPosition="top"
-        style={FILL_STYLE}
-    />
-);
-
-export const views: ViewComponents = {
-    BundledWebView,
-    RemoteWebView,
-    AuthenticatedImage,
-    CameraPreview,
-    clearImageCache: async () =>
-        void (await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()])),
-};
+export default BundledWebView;
