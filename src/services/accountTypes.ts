@@ -25,6 +25,8 @@ export type SignInProvider = 'apple' | 'google';
 export interface PlatformCredential {
     idToken: string;
     authorizationCode?: string;
+    /** The address that `authorizationCode` was issued to. */
+    redirectUri?: string;
 }
 
 export interface PlatformSignIn {

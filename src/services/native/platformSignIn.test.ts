@@ -55,6 +55,7 @@ test("returns Apple's ID token and authorization code", async () => {
     expect(await platformSignIn.authorize('apple', 'nonce')).toEqual({
         idToken: 'id-token',
         authorizationCode: 'code',
+        redirectUri: expect.stringMatching(/\/auth\/apple\/callback$/),
     });
 });
 

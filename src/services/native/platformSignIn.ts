@@ -31,9 +31,10 @@ const authorizeWithApple = async (
     nonce: string,
     apiUrl: string,
 ): Promise<PlatformCredential | null> => {
+    const redirectUri = `${apiUrl}/auth/apple/callback`;
     const request = new AuthRequest({
         clientId,
-        redirectUri: `${apiUrl}/auth/apple/callback`,
+        redirectUri,
         responseType: 'code id_token',
         scopes: ['email'],
         usePKCE: false,
@@ -43,7 +44,7 @@ const authorizeWithApple = async (
     const session = await openAuthSessionAsync(authUrl, createURL('auth/apple'));
     const params =
         session.type === 'success' ? getResponseParams(request.parseReturnUrl(session.url)) : null;
-    return params && { idToken: params.id_token, authorizationCode: params.code };
+    return params && { idToken: params.id_token, authorizationCode: params.code, redirectUri };
 };
 
 /** Google's native clients use the code flow with PKCE, and the application id as URI scheme. */
