@@ -68,6 +68,7 @@ export const draftsStrings = {
         attach: 'Attach',
         attachLabel: 'Attach {{source}}',
         attached: 'Source attached',
+        textChanged: 'The draft changed on another device. Select the sentence again.',
     },
     check: {
         title: 'Check citations',

@@ -63,7 +63,7 @@ const DraftWorkspace: React.FC<DraftWorkspaceProps> = ({ draftId, handlers, onCl
     };
 
     const footer = (
-        <View className="gap-1.5">
+        <View className="gap-2.5">
             {isEditing && (
                 <FormatBar
                     editor={editor}

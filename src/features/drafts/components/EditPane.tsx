@@ -34,9 +34,13 @@ const EditPane: React.FC<EditPaneProps> = ({ editor, inputRef, handlers, isKeybo
     return (
         <View className="w-full max-w-column flex-1 self-center">
             <View className={isTitleHidden ? 'hidden' : 'gap-1 px-5 pt-3'}>
-                <View className="max-h-28 min-h-11 overflow-hidden">
+                <View className="min-h-11">
                     {/* An invisible copy of the title sizes its field. */}
-                    <Text aria-hidden className={`py-1.5 opacity-0 ${TEXT_VARIANTS.title}`}>
+                    <Text
+                        aria-hidden
+                        numberOfLines={3}
+                        className={`my-1.5 opacity-0 ${TEXT_VARIANTS.title}`}
+                    >
                         {`${title}\u200b`}
                     </Text>
                     <AppTextInput

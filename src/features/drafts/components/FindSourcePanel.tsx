@@ -9,7 +9,7 @@ import Badge from '@/src/components/common/Badge';
 import Banner from '@/src/components/common/Banner';
 import Button from '@/src/components/common/Button';
 import SectionTitle from '@/src/components/common/SectionTitle';
-import { showErrorToast } from '@/src/components/toast/showToast';
+import { showErrorToast, showToast } from '@/src/components/toast/showToast';
 import { announce } from '@/src/hooks/useAnnouncement';
 import { joinLabels } from '@/src/utils/labels';
 
@@ -46,9 +46,11 @@ const FindSourcePanel: React.FC<FindSourcePanelProps> = ({ editor, onOpenCitatio
 
     const handleAttach = (citation: Citation) => {
         onClose();
+        if (editor.state.content.body !== content.body) {
+            showToast({ message: t('findSource.textChanged'), tone: 'error' });
+            return;
+        }
         try {
-            // `selection` does not apply to a text that has changed since the search.
-            if (editor.state.content.body !== content.body) return;
             editor.attachCitation(selection, citation);
             announce(t('findSource.attached'));
         } catch (error) {

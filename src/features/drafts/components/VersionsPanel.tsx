@@ -20,6 +20,8 @@ import type { DraftEditor } from '../editor/DraftEditor';
 import { useRequest } from '../hooks/useRequest';
 import RequestPlaceholder from './RequestPlaceholder';
 
+const SHORT_BODY_LENGTH = 160;
+
 interface VersionsPanelProps {
     editor: DraftEditor;
     onClose: () => void;
@@ -53,7 +55,7 @@ const VersionsPanel: React.FC<VersionsPanelProps> = ({ editor, onClose }) => {
     });
 
     const renderVersion = (version: DraftVersion) => {
-        const isExpanded = version.id === expandedId;
+        const isExpanded = version.id === expandedId || version.body.length <= SHORT_BODY_LENGTH;
         return (
             <View key={version.id} className="gap-1.5 rounded-card bg-background p-3.5 pb-2.5">
                 <AppText variant="paperTitle">{getDraftTitle(version)}</AppText>
