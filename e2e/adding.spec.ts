@@ -11,6 +11,7 @@ import {
     shareToApp,
     submitLink,
 } from './support/adding';
+import { askInNewThread, getChips } from './support/asking';
 import {
     fetchDocuments,
     fetchSamplePaper,
@@ -87,6 +88,26 @@ test('a scan that was interrupted by a restart becomes a searchable document', a
     await expect(page.getByText('1 page', { exact: true })).toBeVisible(PROCESSING_TIMEOUT);
     await searchLibrary(page, 'hummingbirds');
     await expect(page.getByText('Hummingbirds enter torpor').first()).toBeVisible();
+});
+
+test('a citation of a skewed photograph flashes on the quoted line', async ({ page, signIn }) => {
+    await signIn('empty');
+    await scanPages(page, ['Torpor in small birds']);
+    await getButton(page, 'Save').click();
+    await expect(page.getByText('1 page', { exact: true })).toBeVisible(PROCESSING_TIMEOUT);
+    await askInNewThread(page, 'Why do hummingbirds enter torpor?');
+
+    await getChips(page).first().click();
+
+    const viewer = page.frameLocator('iframe[title^="Pages of"]');
+    const word = viewer.locator('.textLayer span', { hasText: 'Hummingbirds' }).first();
+    const flash = viewer.locator('.flash-box').first();
+    await expect(flash).toBeInViewport();
+    const measureLineOffset = async () => {
+        const [wordBox, flashBox] = await Promise.all([word.boundingBox(), flash.boundingBox()]);
+        return Math.abs(wordBox!.y - flashBox!.y) / flashBox!.height;
+    };
+    await expect.poll(measureLineOffset).toBeLessThan(0.5);
 });
 
 test('dragging a scanned page changes its position', async ({ page, signIn }) => {
