@@ -4,7 +4,6 @@ const UNTRANSPILED_PACKAGES = [
     'expo',
     '@expo',
     '@react-navigation',
-    '@shopify/flash-list',
     '@gorhom',
     '@bugsnag',
     'nativewind',

@@ -33,10 +33,7 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
 }));
 // AnswerStreams supplies the implementation.
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
-// FlashList recycles its cells out of order, and Swipeable's gestures need the real Reanimated.
-jest.mock('@shopify/flash-list', () => ({
-    FlashList: jest.requireActual('react-native').FlatList,
-}));
+// Swipeable's gestures need the real Reanimated.
 jest.mock(
     'react-native-gesture-handler/ReanimatedSwipeable',
     () =>

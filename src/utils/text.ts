@@ -36,5 +36,8 @@ export const foldText = (text: string): string => {
 export const parseSearchTerms = (query: string): string[] =>
     foldText(query).split(/\s+/).filter(Boolean);
 
-export const matchesAllTerms = (foldedText: string, terms: string[]): boolean =>
-    terms.every((term) => foldedText.includes(term));
+export const matchesAllTerms = (foldedText: string, terms: string[]): boolean => {
+    // A loop, because `every` would allocate a closure for each of thousands of records.
+    for (const term of terms) if (!foldedText.includes(term)) return false;
+    return true;
+};

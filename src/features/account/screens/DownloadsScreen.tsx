@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { showConfirm } from '@/src/components/alert/dialogs';
 import Button from '@/src/components/common/Button';
@@ -64,7 +63,7 @@ const DownloadsScreen: React.FC = () => {
             }
         >
             <View className="w-full max-w-column flex-1 self-center">
-                <FlashList
+                <FlatList
                     data={papers}
                     keyExtractor={({ document }) => document.id}
                     contentContainerStyle={LIST_PADDING}

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import AppText from '@/src/components/common/AppText';
 import Icon, { type IconName } from '@/src/components/common/Icon';
 
+const TypeIcon = React.memo(Icon);
+
 interface CardStatusRowProps extends React.PropsWithChildren {
     icon: IconName;
     trailing: React.ReactNode;
@@ -25,7 +27,7 @@ const CardStatusRow: React.FC<CardStatusRowProps> = ({
             </AppText>
         )}
         <View className="-mt-1.5 min-h-11 flex-row items-center gap-1.5">
-            <Icon name={icon} size={16} color="on-surface-variant" />
+            <TypeIcon name={icon} size={16} color="on-surface-variant" />
             <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1 py-2.5">
                 {children}
             </View>

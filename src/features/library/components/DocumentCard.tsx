@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import React, { useState } from 'react';
+import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -9,7 +9,7 @@ import IconButton from '@/src/components/common/IconButton';
 import { translateError } from '@/src/i18n/translateError';
 import { useDownload } from '@/src/stores/useDownloadsStore';
 
-import { getDeleteAction, getDownloadAction, showDocumentMenu } from '../documentActions';
+import { showDocumentMenu } from '../documentActions';
 import { formatByline, SOURCE_ICONS } from '../documentLabels';
 import type { ReaderTarget } from '../types';
 import { toggleSelection, useLibraryViewStore } from '../useLibraryViewStore';
@@ -17,30 +17,29 @@ import CardStatusRow from './CardStatusRow';
 import CardSummary from './CardSummary';
 import DocumentStatus from './DocumentStatus';
 import DownloadIndicator from './DownloadIndicator';
-import SwipeActions from './SwipeActions';
 
-interface DocumentCardProps {
+export interface DocumentCardProps {
     document: Document;
     /** The collection that the list is filtered by. */
     collectionId?: string;
     /** Whether the document is open in the other pane. */
     isOpen: boolean;
+    isDisabled?: boolean;
     onOpen: (target: ReaderTarget) => void;
 }
 
-const DocumentCard: React.FC<DocumentCardProps> = ({ document, collectionId, isOpen, onOpen }) => {
+const DocumentCard: React.FC<DocumentCardProps> = (props) => {
+    const { document, collectionId, isOpen, isDisabled = false, onOpen } = props;
     const { id, title } = document;
     const { t } = useTranslation(['library', 'common']);
     const navigation = useNavigation();
     const download = useDownload(id);
     const isChecked = useLibraryViewStore(({ selectedIds }) => selectedIds?.has(id));
     const isSelecting = isChecked !== undefined;
-    const [isSwiped, setIsSwiped] = useState(false);
     const byline = formatByline(document);
 
     const pressProps = {
-        // The release that ends a swipe must not count as a tap.
-        disabled: isSwiped,
+        disabled: isDisabled,
         onPress: () => (isSelecting ? toggleSelection(id) : onOpen({ documentId: id })),
         onLongPress: () => toggleSelection(id),
     };
@@ -66,49 +65,38 @@ const DocumentCard: React.FC<DocumentCardProps> = ({ document, collectionId, isO
 
     // The whole card takes taps. Only its summary is a control, so that no button is inside another.
     return (
-        <SwipeActions
-            itemId={id}
-            isEnabled={!isSelecting}
-            isSwiped={isSwiped}
-            onSwipedChange={setIsSwiped}
-            actions={[getDownloadAction(id, download.status), getDeleteAction(document)]}
+        <Pressable
+            accessible={false}
+            tabIndex={-1}
+            className={`rounded-card ${(isChecked ?? isOpen) ? 'bg-primary-container' : 'bg-surface active:bg-surface-variant'}`}
+            {...pressProps}
         >
             <Pressable
-                accessible={false}
-                tabIndex={-1}
-                className={`rounded-card ${(isChecked ?? isOpen) ? 'bg-primary-container' : 'bg-surface active:bg-surface-variant'}`}
+                role={isSelecting ? 'checkbox' : 'button'}
+                aria-checked={isChecked}
+                aria-label={`${title}, ${byline}`}
+                className="active:opacity-60"
                 {...pressProps}
             >
-                <Pressable
-                    role={isSelecting ? 'checkbox' : 'button'}
-                    aria-checked={isChecked}
-                    aria-label={`${title}, ${byline}`}
-                    className="active:opacity-60"
-                    {...pressProps}
-                >
-                    <CardSummary title={title} byline={byline} document={document} />
-                </Pressable>
-                <CardStatusRow
-                    icon={SOURCE_ICONS[document.source]}
-                    errorMessage={
-                        document.processing === 'failed'
-                            ? translateError(document.failureCode)
-                            : undefined
-                    }
-                    trailing={
-                        <>
-                            <DownloadIndicator
-                                status={download.status}
-                                progress={download.progress}
-                            />
-                            {trailingControl}
-                        </>
-                    }
-                >
-                    <DocumentStatus document={document} showActions={!isSelecting} />
-                </CardStatusRow>
+                <CardSummary title={title} byline={byline} document={document} />
             </Pressable>
-        </SwipeActions>
+            <CardStatusRow
+                icon={SOURCE_ICONS[document.source]}
+                errorMessage={
+                    document.processing === 'failed'
+                        ? translateError(document.failureCode)
+                        : undefined
+                }
+                trailing={
+                    <>
+                        <DownloadIndicator status={download.status} progress={download.progress} />
+                        {trailingControl}
+                    </>
+                }
+            >
+                <DocumentStatus document={document} showActions={!isSelecting} />
+            </CardStatusRow>
+        </Pressable>
     );
 };
 

@@ -6,16 +6,12 @@ import { View } from 'react-native';
 import type { Document } from '@/src/api/types';
 import { showActionMenu } from '@/src/components/alert/dialogs';
 import IconButton from '@/src/components/common/IconButton';
-import SearchField from '@/src/components/common/SearchField';
 import Header from '@/src/components/headers/Header';
 import HeaderTextButton from '@/src/components/headers/HeaderTextButton';
 import { showErrorToast } from '@/src/components/toast/showToast';
-import { useDocumentsStore } from '@/src/stores/useDocumentsStore';
-import { useHighlightsStore } from '@/src/stores/useHighlightsStore';
 
 import { getAddActions } from '../addActions';
 import { getIds } from '../documentActions';
-import { prepareSearch } from '../search/localSearch';
 import {
     endSelection,
     setSelection,
@@ -24,6 +20,7 @@ import {
     useSortOrder,
 } from '../useLibraryViewStore';
 import CollectionFilter from './CollectionFilter';
+import LibrarySearchField from './LibrarySearchField';
 
 const SORT_OPTIONS = [
     { order: 'addedAt', labelKey: 'sort.addedAt', icon: 'time-outline' },
@@ -32,22 +29,15 @@ const SORT_OPTIONS = [
 
 interface LibraryHeaderProps {
     isLibraryEmpty: boolean;
-    query: string;
-    onChangeQuery: (query: string) => void;
-    listedDocuments: Document[];
     /** `null` outside selection mode. */
-    selectedDocuments: Document[] | null;
+    selection: { selectedCount: number; listedDocuments: Document[] } | null;
+    onChangeQuery: (query: string) => void;
 }
-
-const handleSearchFocus = () =>
-    prepareSearch(useDocumentsStore.getState().records, useHighlightsStore.getState().records);
 
 const LibraryHeader: React.FC<LibraryHeaderProps> = ({
     isLibraryEmpty,
-    query,
+    selection,
     onChangeQuery,
-    listedDocuments,
-    selectedDocuments,
 }) => {
     const { t } = useTranslation(['library', 'common']);
     const navigation = useNavigation();
@@ -97,7 +87,7 @@ const LibraryHeader: React.FC<LibraryHeaderProps> = ({
         ),
     };
 
-    const getSelectingProps = (count: number) => {
+    const getSelectingProps = (count: number, listedDocuments: Document[]) => {
         const isAllSelected = count > 0 && count >= listedDocuments.length;
         return {
             title: t('selection.title', { count }),
@@ -115,20 +105,16 @@ const LibraryHeader: React.FC<LibraryHeaderProps> = ({
 
     return (
         <Header
-            {...(selectedDocuments ? getSelectingProps(selectedDocuments.length) : browsingProps)}
+            {...(selection
+                ? getSelectingProps(selection.selectedCount, selection.listedDocuments)
+                : browsingProps)}
         >
             <View className="w-full max-w-column gap-1 self-center pb-1.5">
-                <SearchField
-                    className="mx-4"
-                    value={query}
-                    placeholder={t('searchPlaceholder')}
-                    onChangeText={onChangeQuery}
-                    onFocus={handleSearchFocus}
-                />
+                <LibrarySearchField onChangeQuery={onChangeQuery} />
                 <CollectionFilter />
             </View>
         </Header>
     );
 };
 
-export default LibraryHeader;
+export default React.memo(LibraryHeader);

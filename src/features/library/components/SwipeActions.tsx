@@ -9,8 +9,6 @@ import Icon from '@/src/components/common/Icon';
 const ACTION_WIDTH = 92;
 
 interface SwipeActionsProps extends React.PropsWithChildren {
-    /** The row closes when this changes, because the list recycles it for another item. */
-    itemId: string;
     actions: MenuAction[];
     isEnabled: boolean;
     isSwiped: boolean;
@@ -20,7 +18,6 @@ interface SwipeActionsProps extends React.PropsWithChildren {
 
 /** Reveals `actions` on a swipe. They are hidden from assistive technology, which uses the menu. */
 const SwipeActions: React.FC<SwipeActionsProps> = ({
-    itemId,
     actions,
     isEnabled,
     isSwiped,
@@ -35,7 +32,7 @@ const SwipeActions: React.FC<SwipeActionsProps> = ({
     useEffect(() => {
         const swipeable = swipeableRef.current;
         return isSwiped ? () => swipeable?.close() : undefined;
-    }, [itemId, isEnabled, isSwiped]);
+    }, [isEnabled, isSwiped]);
 
     const renderAction = ({ label, icon, isDestructive, onPress }: MenuAction, index: number) => {
         const color = isDestructive ? 'on-error' : 'on-primary';

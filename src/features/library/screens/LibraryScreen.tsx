@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import React, { useCallback, useDeferredValue, useState } from 'react';
+import React, { useCallback, useState } from 'react';
+import { View } from 'react-native';
 
 import Screen from '@/src/components/layout/Screen';
 import SplitView from '@/src/components/layout/SplitView';
@@ -13,10 +14,12 @@ import EmptyLibrary from '../components/EmptyLibrary';
 import LibraryHeader from '../components/LibraryHeader';
 import LibraryList from '../components/LibraryList';
 import NoResults from '../components/NoResults';
+import SearchResultList from '../components/SearchResultList';
 import SelectionBar from '../components/SelectionBar';
+import { useSearchRows } from '../search/useSearchRows';
 import type { ReaderTarget } from '../types';
 import { useDuplicateNotices } from '../useDuplicateNotices';
-import { useLibraryRows } from '../useLibraryRows';
+import { useLibraryRows, useSortedDocuments } from '../useLibraryRows';
 import { endSelection, useFilteredCollection, useLibraryViewStore } from '../useLibraryViewStore';
 
 const LibraryScreen: React.FC = () => {
@@ -24,10 +27,11 @@ const LibraryScreen: React.FC = () => {
     const isWideLayout = useIsWideLayout();
     const [query, setQuery] = useState('');
     const [paneTarget, setPaneTarget] = useState<ReaderTarget | null>(null);
-    // The field shows a keystroke at once, and the list follows when the thread is free.
-    const listQuery = useDeferredValue(query.trim());
     const collection = useFilteredCollection();
-    const { rows, documents } = useLibraryRows(listQuery, collection?.id ?? null);
+    const collectionId = collection?.id ?? null;
+    const documents = useSortedDocuments(collectionId);
+    const rows = useLibraryRows(documents, collectionId);
+    const results = useSearchRows(query, documents, collectionId);
     const hasDocuments = useDocumentsStore(({ records }) => records.size > 0);
     const hasUploads = useUploadsStore(({ records }) => records.size > 0);
     const selectedIds = useLibraryViewStore((state) => state.selectedIds);
@@ -48,13 +52,12 @@ const LibraryScreen: React.FC = () => {
     useDuplicateNotices((documentId) => handleOpen({ documentId }));
     useBackHandler(selectedDocuments !== null, endSelection);
 
-    const renderContent = () => {
+    const renderLibrary = () => {
         if (isLibraryEmpty) return <EmptyLibrary />;
-        if (rows.length === 0) return <NoResults query={listQuery} isFiltered={!!collection} />;
+        if (rows.length === 0) return <NoResults query="" isFiltered={!!collection} />;
         return (
             <LibraryList
                 rows={rows}
-                query={listQuery}
                 collection={collection}
                 documentCount={documents.length}
                 openDocumentId={paneDocument?.id}
@@ -70,15 +73,40 @@ const LibraryScreen: React.FC = () => {
                     header={
                         <LibraryHeader
                             isLibraryEmpty={isLibraryEmpty}
-                            query={query}
+                            selection={
+                                selectedDocuments && {
+                                    selectedCount: selectedDocuments.length,
+                                    listedDocuments: results?.documents ?? documents,
+                                }
+                            }
                             onChangeQuery={setQuery}
-                            listedDocuments={documents}
-                            selectedDocuments={selectedDocuments}
                         />
                     }
                     footer={selectedDocuments && <SelectionBar documents={selectedDocuments} />}
                 >
-                    {renderContent()}
+                    {/* The library stays mounted under the results, and keeps its scroll position. */}
+                    <View
+                        aria-hidden={!!results}
+                        className={`flex-1 ${results ? 'invisible' : ''}`}
+                        collapsable={false}
+                    >
+                        {renderLibrary()}
+                    </View>
+                    {results && (
+                        <View className="absolute inset-0 bg-background">
+                            {results.rows.length === 0 ? (
+                                <NoResults query={query} isFiltered={!!collection} />
+                            ) : (
+                                <SearchResultList
+                                    rows={results.rows}
+                                    query={query}
+                                    collectionId={collection?.id}
+                                    openDocumentId={paneDocument?.id}
+                                    onOpen={handleOpen}
+                                />
+                            )}
+                        </View>
+                    )}
                 </Screen>
             }
             secondary={

@@ -1,42 +1,22 @@
 import type { Document, Highlight } from '@/src/api/types';
-import { getDocumentSearchText, listDocuments } from '@/src/stores/useDocumentsStore';
+import { getDocumentSearchText } from '@/src/stores/useDocumentsStore';
 import { memoizeByReference } from '@/src/utils/memoize';
-import { foldText, matchesAllTerms } from '@/src/utils/text';
+import { foldText } from '@/src/utils/text';
 
-import type { SortOrder } from '../useLibraryViewStore';
+import { createTextSearch } from './textSearch';
 
 export const MAX_HIGHLIGHT_HITS = 50;
-
-const getSortKey = memoizeByReference((document: Document) =>
-    foldText(document.title).replace(/^[\s"'([]+/, ''),
-);
-
-const listByTitle = memoizeByReference((records: ReadonlyMap<string, Document>) =>
-    [...records.values()]
-        .map((document) => ({ document, key: getSortKey(document) }))
-        .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
-        .map(({ document }) => document),
-);
-
-export const sortDocuments = (
-    records: ReadonlyMap<string, Document>,
-    order: SortOrder,
-): Document[] => (order === 'title' ? listByTitle(records) : listDocuments(records));
-
-export const searchDocuments = (documents: Document[], terms: string[]): Document[] =>
-    terms.length === 0
-        ? documents
-        : documents.filter((document) => matchesAllTerms(getDocumentSearchText(document), terms));
 
 const getHighlightSearchText = memoizeByReference(({ text, note }: Highlight) =>
     foldText(`${text}\n${note ?? ''}`),
 );
 
-const getHighlightIndex = memoizeByReference((records: ReadonlyMap<string, Highlight>) =>
-    [...records.values()].map((highlight) => ({
-        highlight,
-        searchText: getHighlightSearchText(highlight),
-    })),
+const getDocumentSearch = memoizeByReference((documents: Document[]) =>
+    createTextSearch(documents, getDocumentSearchText),
+);
+
+const getHighlightSearch = memoizeByReference((records: ReadonlyMap<string, Highlight>) =>
+    createTextSearch([...records.values()], getHighlightSearchText),
 );
 
 /** Folds every searchable text, so that the first keystroke does not have to. */
@@ -45,21 +25,19 @@ export const prepareSearch = (
     highlights: ReadonlyMap<string, Highlight>,
 ): void => {
     documents.forEach((document) => getDocumentSearchText(document));
-    getHighlightIndex(highlights);
+    getHighlightSearch(highlights);
 };
+
+export const searchDocuments = (documents: Document[], terms: string[]): Document[] =>
+    getDocumentSearch(documents)(terms);
 
 /** Returns at most `MAX_HIGHLIGHT_HITS` highlights whose text or note contains every term. */
 export const searchHighlights = (
     records: ReadonlyMap<string, Highlight>,
     terms: string[],
     isInScope: (documentId: string) => boolean,
-): Highlight[] => {
-    const hits: Highlight[] = [];
-    for (const { highlight, searchText } of getHighlightIndex(records)) {
-        if (matchesAllTerms(searchText, terms) && isInScope(highlight.documentId)) {
-            hits.push(highlight);
-            if (hits.length === MAX_HIGHLIGHT_HITS) break;
-        }
-    }
-    return hits;
-};
+): Highlight[] =>
+    getHighlightSearch(records)(terms, {
+        limit: MAX_HIGHLIGHT_HITS,
+        filter: ({ documentId }) => isInScope(documentId),
+    });
