@@ -1,5 +1,5 @@
 import { httpClient } from '@/src/api/client';
-import { HttpError, installInMemoryApi } from '@/src/testing/inMemoryApi';
+import { defineRoute, HttpError, installInMemoryApi } from '@/src/testing/inMemoryApi';
 
 import { readFileRanges } from './fileRanges';
 
@@ -39,7 +39,11 @@ it('fetches all ranges in one request', async () => {
 
 it('reports that the server has another file version', async () => {
     const { api } = await installInMemoryApi();
-    api.failNext('post', '/documents/{document_id}/file/ranges', new HttpError(409, 'unknown'));
+    api.use(
+        defineRoute('post', '/documents/{document_id}/file/ranges', () => {
+            throw new HttpError(409, 'file_replaced');
+        }),
+    );
 
     await expect(readFileRanges(SERVER_FILE, RANGES)).rejects.toMatchObject({
         code: 'file_replaced',
