@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import React from 'react';
-import { Image, Text } from 'react-native';
+import { Dimensions, Image, processColor, StyleSheet, Text } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { syncEverything } from '@/src/sync/engine';
@@ -65,6 +65,15 @@ it('exposes a paragraph with chips as one text element', () => {
     expect(screen.getByText('Naps help recall, say two trials.')).toBeOnTheScreen();
 });
 
+it('hides that element with a colour that Android does not read as unset', () => {
+    renderMarkdown('Naps help [^1].');
+
+    const { color } = StyleSheet.flatten(screen.getByText('Naps help.').props.style);
+
+    expect(color).toMatch(/^#\w{6}00$/);
+    expect(processColor(color)).not.toBe(0);
+});
+
 it('labels a web chip', () => {
     renderMarkdown('Naps help [^2].');
 
@@ -106,6 +115,21 @@ it('keeps a chip in a table cell pressable', () => {
     fireEvent.press(getChip());
 
     expect(handlers.onOpenCitation).toHaveBeenCalledTimes(1);
+});
+
+it.each([320, 390])('fits two columns of long text in a window of %d pt', (windowWidth) => {
+    Dimensions.set({ window: { width: windowWidth, height: 844, scale: 3, fontScale: 1 } });
+    const width = windowWidth - 32;
+    renderMarkdown(
+        `| Paper | Results |\n|---|---|\n| ${'Name '.repeat(9)}| ${'Word '.repeat(40)}|`,
+    );
+
+    fireEvent(screen.getByText('Paper'), 'layout', { nativeEvent: { layout: { width } } });
+
+    const [first, second] = screen.root.findAll(
+        ({ type, props }) => typeof type === 'string' && props.role === 'cell',
+    );
+    expect(first.props.style.width + second.props.style.width).toBeLessThanOrEqual(width);
 });
 
 it('loads no image', () => {
@@ -155,4 +179,14 @@ it('parses only the last block again after a delta', () => {
     rerender(createElement(`${finishedText}Last words`, true));
 
     expect(parse.mock.calls.map(([source]) => source)).toEqual(['Last words']);
+});
+
+it('does not render the earlier words of a paragraph again after a delta', () => {
+    const getWordProps = () => screen.getByText('Naps', { includeHiddenElements: true }).props;
+    const { rerender } = renderWithProviders(createElement('Naps help [^1], say', true));
+    const propsBefore = getWordProps();
+
+    rerender(createElement('Naps help [^1], say two trials', true));
+
+    expect(getWordProps()).toBe(propsBefore);
 });

@@ -1,12 +1,12 @@
 import React, { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import Markdown from 'react-native-markdown-display';
 
-import { blockRenderer } from './blockRenderer';
+import BlockGroup from './BlockGroup';
 import { CitationContext, type CitationContextValue } from './CitationContext';
 import { closePartialBlock } from './closePartialBlock';
-import { markdownParser } from './markdownParser';
 import { splitBlocks } from './splitBlocks';
+
+const BLOCKS_PER_GROUP = 8;
 
 interface CitedMarkdownProps extends CitationContextValue {
     content: string;
@@ -19,14 +19,20 @@ function useBlocks(content: string): string[] {
     if (split.content === content) {
         return split.blocks;
     }
-    const blocks = splitBlocks(content.replace(/\r\n?/g, '\n'), split.blocks);
+    const blocks = splitBlocks(content, split.blocks);
     setSplit({ content, blocks });
     return blocks;
 }
 
+function groupBlocks(blocks: string[]): string[][] {
+    return Array.from({ length: Math.ceil(blocks.length / BLOCKS_PER_GROUP) }, (_, index) =>
+        blocks.slice(index * BLOCKS_PER_GROUP, (index + 1) * BLOCKS_PER_GROUP),
+    );
+}
+
 /**
- * Markdown with citation chips. Each block is a memoized `Markdown`, so appended text renders only
- * the last one. Keep `citations` and the handlers stable between renders.
+ * Markdown with citation chips. Appended text renders and lays out only the last block. Keep
+ * `citations` and the handlers stable between renders.
  */
 const CitedMarkdown: React.FC<CitedMarkdownProps> = ({
     content,
@@ -36,6 +42,9 @@ const CitedMarkdown: React.FC<CitedMarkdownProps> = ({
     isPartial = false,
 }) => {
     const blocks = useBlocks(content);
+    const visibleBlocks = isPartial
+        ? [...blocks.slice(0, -1), closePartialBlock(blocks[blocks.length - 1])]
+        : blocks;
     const context = useMemo(
         () => ({ citations, onOpenCitation, onPreviewCitation }),
         [citations, onOpenCitation, onPreviewCitation],
@@ -44,12 +53,8 @@ const CitedMarkdown: React.FC<CitedMarkdownProps> = ({
     return (
         <CitationContext value={context}>
             <View className="gap-2.5">
-                {blocks.map((block, index) => (
-                    <Markdown key={index} markdownit={markdownParser} renderer={blockRenderer}>
-                        {isPartial && index === blocks.length - 1
-                            ? closePartialBlock(block)
-                            : block}
-                    </Markdown>
+                {groupBlocks(visibleBlocks).map((group, index) => (
+                    <BlockGroup key={index} blocks={group} />
                 ))}
             </View>
         </CitationContext>

@@ -4,6 +4,7 @@ import type { ASTNode } from 'react-native-markdown-display';
 
 import AppText, { TEXT_VARIANTS, type TextVariant } from '@/src/components/common/AppText';
 import type { ColorRole } from '@/src/theme/colors';
+import { useThemeColors } from '@/src/theme/useThemeColors';
 
 import CitationMarker from './CitationMarker';
 import Formula from './Formula';
@@ -30,6 +31,24 @@ function getMarkClassName(marks: TextMark[], variant: TextVariant): string {
     return decoration;
 }
 
+interface WordProps {
+    content: string;
+    markClassName: string;
+    variant: TextVariant;
+    color?: ColorRole;
+}
+
+/** Takes only strings, so that the earlier words of a growing paragraph do not render again. */
+const Word = React.memo(function Word({ content, markClassName, variant, color }: WordProps) {
+    // A trailing space is left out of a Text's measured width, unless it is non-breaking.
+    const text = content.replace(/\s+$/, '\u00a0');
+    return (
+        <AppText aria-hidden variant={variant} color={color} className="max-w-full shrink">
+            {markClassName ? <Text className={markClassName}>{text}</Text> : text}
+        </AppText>
+    );
+});
+
 interface InlineTextProps {
     nodes: ASTNode[];
     variant?: TextVariant;
@@ -42,6 +61,7 @@ interface InlineTextProps {
  * wrapping words that they skip, under one transparent Text that they read as a whole.
  */
 const InlineText: React.FC<InlineTextProps> = ({ nodes, variant = 'reading', color, role }) => {
+    const colors = useThemeColors();
     const segments = flattenInlineNodes(nodes);
 
     const renderMarks = (segment: InlineSegment, key: number) =>
@@ -65,29 +85,27 @@ const InlineText: React.FC<InlineTextProps> = ({ nodes, variant = 'reading', col
         if (piece.kind === 'citation') {
             return <CitationMarker key={key} marker={piece.content} />;
         }
-        if (piece.kind === 'math') {
-            return <Formula key={key} tex={piece.content} />;
+        if (piece.kind === 'text') {
+            return (
+                <Word
+                    key={key}
+                    content={piece.content}
+                    markClassName={getMarkClassName(piece.marks, variant)}
+                    variant={variant}
+                    color={color}
+                />
+            );
         }
-        // A trailing space is left out of a Text's measured width, unless it is non-breaking.
-        const content = piece.content.replace(/\s+$/, '\u00a0');
-        return (
-            <AppText
-                key={key}
-                aria-hidden
-                variant={variant}
-                color={color}
-                className="max-w-full shrink"
-            >
-                {renderMarks({ ...piece, content }, 0)}
-            </AppText>
-        );
+        return <Formula key={key} tex={piece.content} />;
     };
 
     return (
         <View className="flex-row flex-wrap items-center">
             <Text
                 role={role}
-                className="pointer-events-none absolute inset-0 select-none overflow-hidden text-transparent"
+                className="pointer-events-none absolute inset-0 select-none overflow-hidden"
+                // Android stores `transparent` as 0, its value for no colour, and draws black text.
+                style={{ color: `${colors['on-surface']}00` }}
             >
                 {getSpokenText(segments)}
             </Text>

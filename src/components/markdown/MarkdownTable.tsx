@@ -2,6 +2,7 @@ import React, { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
 
+import { fitColumnWidths } from './fitColumnWidths';
 import { flattenInlineNodes } from './inlineSegments';
 import InlineText from './InlineText';
 
@@ -11,7 +12,8 @@ const CELL_PADDING = 24;
 const MIN_COLUMN_WIDTH = 72;
 const MAX_COLUMN_WIDTH = 260;
 /** A wider column wraps down to this width if that lets the table fit. */
-const MIN_WRAPPED_COLUMN_WIDTH = 160;
+const MIN_WRAPPED_COLUMN_WIDTH = 140;
+const BORDER_WIDTH = 1;
 
 function estimateCellWidth(cell: ASTNode | undefined): number {
     const contentWidth = flattenInlineNodes(cell?.children ?? []).reduce(
@@ -22,8 +24,6 @@ function estimateCellWidth(cell: ASTNode | undefined): number {
     return Math.min(MAX_COLUMN_WIDTH, Math.max(MIN_COLUMN_WIDTH, contentWidth));
 }
 
-const sum = (widths: number[]): number => widths.reduce((total, width) => total + width, 0);
-
 interface MarkdownTableProps {
     node: ASTNode;
 }
@@ -33,15 +33,16 @@ const MarkdownTable: React.FC<MarkdownTableProps> = ({ node }) => {
     const { fontScale } = useWindowDimensions();
     const [availableWidth, setAvailableWidth] = useState(0);
     const rows = node.children.flatMap((section) => section.children);
-    const columnWidths = rows[0].children.map(
+    const preferredWidths = rows[0].children.map(
         (_, columnIndex) =>
             Math.max(...rows.map((row) => estimateCellWidth(row.children[columnIndex]))) *
             fontScale,
     );
-    const minWidths = columnWidths.map((width) =>
-        Math.min(width, MIN_WRAPPED_COLUMN_WIDTH * fontScale),
+    const columnWidths = fitColumnWidths(
+        preferredWidths,
+        availableWidth,
+        MIN_WRAPPED_COLUMN_WIDTH * fontScale,
     );
-    const tableWidth = sum(minWidths) <= availableWidth ? availableWidth : sum(columnWidths);
 
     return (
         <ScrollView
@@ -49,9 +50,11 @@ const MarkdownTable: React.FC<MarkdownTableProps> = ({ node }) => {
             persistentScrollbar
             tabIndex={0}
             className="grow-0 rounded-card border border-divider bg-surface"
-            onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width - 2)}
+            onLayout={({ nativeEvent }) =>
+                setAvailableWidth(nativeEvent.layout.width - 2 * BORDER_WIDTH)
+            }
         >
-            <View role="table" style={{ width: tableWidth }}>
+            <View role="table">
                 {rows.map((row, rowIndex) => (
                     <View
                         key={rowIndex}
@@ -62,8 +65,8 @@ const MarkdownTable: React.FC<MarkdownTableProps> = ({ node }) => {
                             <View
                                 key={columnIndex}
                                 role={rowIndex === 0 ? 'columnheader' : 'cell'}
-                                className="shrink grow px-3 py-2.5"
-                                style={{ width, minWidth: minWidths[columnIndex] }}
+                                className="px-3 py-2.5"
+                                style={{ width }}
                             >
                                 <InlineText
                                     nodes={row.children[columnIndex]?.children ?? []}

@@ -30,6 +30,10 @@ it('gives each list item its own block', () => {
     expect(splitBlocks('- One\n- Two')).toEqual(['- One\n', '- Two']);
 });
 
+it('splits text with CRLF line endings', () => {
+    expect(splitBlocks('A\r\n\r\nB')).toEqual(['A\r\n\r\n', 'B']);
+});
+
 it('starts again when the text is replaced', () => {
     expect(splitBlocks('New', splitBlocks('A\n\nB\n\nC\n\nD'))).toEqual(['New']);
 });

@@ -6,6 +6,7 @@ import { markdownParser } from './markdownParser';
 const UNSTABLE_BLOCK_COUNT = 2;
 /** An item numbered 1 stays with its list, which numbers it by position. */
 const FIRST_ORDINAL = /^\s*1[.)]/;
+const LINE = /[^\r\n]*(?:\r\n?|\n)|[^\r\n]+/g;
 
 /** Returns the first line of each top-level block. A source heading keeps its block quotes. */
 function findBlockStartLines(source: string, lines: string[]): number[] {
@@ -42,8 +43,8 @@ export function splitBlocks(source: string, previousBlocks: string[] = []): stri
         ? previousBlocks.slice(0, -UNSTABLE_BLOCK_COUNT)
         : [];
     const tail = source.slice(stableBlocks.reduce((length, block) => length + block.length, 0));
-    const lines = tail.match(/[^\n]*\n|[^\n]+/g) ?? [];
-    const startLines = findBlockStartLines(tail, lines);
+    const lines = tail.match(LINE) ?? [];
+    const startLines = findBlockStartLines(tail.replace(/\r\n?/g, '\n'), lines);
     const tailBlocks = startLines.map((startLine, index) =>
         lines.slice(startLine, startLines[index + 1]).join(''),
     );
