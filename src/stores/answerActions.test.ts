@@ -17,9 +17,15 @@ import {
     touchThread,
 } from '@/src/testing/inMemoryApi/routes/threads';
 
-import { askQuestion, attachToUnfinishedAnswers, resumeAnswer, stopAnswer } from './answerActions';
+import {
+    askQuestion,
+    attachToUnfinishedAnswers,
+    refreshThread,
+    resumeAnswer,
+    stopAnswer,
+} from './answerActions';
 import { setAccount } from './useAccountStore';
-import { getAnswerRun } from './useAnswerRunsStore';
+import { getAnswerRun, markConnectionLost } from './useAnswerRunsStore';
 import { cacheMessages, getThreadMessages, MAX_CACHED_THREAD_COUNT } from './useMessagesStore';
 import { signOut, useSessionStore } from './useSessionStore';
 import { prepareThread } from './useThreadsStore';
@@ -122,6 +128,30 @@ it('gives up on a silent connection after the timeout', async () => {
     await flushPromises();
 
     expect(getAnswerRun(threadId)?.isConnectionLost).toBe(true);
+});
+
+it('shows the whole answer when a refresh finds that it finished while disconnected', async () => {
+    await askAndReceive('Naps ');
+    markConnectionLost(threadId);
+    streams.write('help.');
+    streams.finish();
+
+    await refreshThread(threadId);
+
+    expect(getAnswer()).toMatchObject({ content: 'Naps help.', status: 'complete' });
+});
+
+it('does not cancel a Resume request when the thread is refreshed before its response', async () => {
+    await askAndReceive('Naps ');
+    await stopAnswer(getAnswer());
+    const respond = jest.mocked(fetch).getMockImplementation()!;
+    jest.mocked(fetch).mockImplementationOnce(async (url, init) => {
+        const response = await respond(url, init);
+        await refreshThread(threadId);
+        return response;
+    });
+
+    await expect(resumeAnswer(getAnswer())).resolves.toBeUndefined();
 });
 
 it('picks up the same answer after a restart', async () => {

@@ -7,7 +7,13 @@ import { reportUnexpectedError } from '@/src/sync/worker';
 import { createId } from '@/src/utils/ids';
 
 import { refreshAccount, useAccountStore } from './useAccountStore';
-import { attachToAnswer, finishAnswer, getAnswerRun, startRun } from './useAnswerRunsStore';
+import {
+    attachToAnswer,
+    finishAnswer,
+    getAnswerRun,
+    hasAnswerConnection,
+    startRun,
+} from './useAnswerRunsStore';
 import { cacheMessages, getThreadMessages, loadMessages, messageTable } from './useMessagesStore';
 import { loadThread, prepareThread, threadTable } from './useThreadsStore';
 
@@ -140,12 +146,24 @@ export async function fetchFinishedAnswers(): Promise<Message[]> {
     return finishedAnswers;
 }
 
-/** Fetches a thread's messages, and follows an answer that another device has started. */
+/**
+ * Fetches a thread's messages, ends a disconnected run whose answer has finished, and follows an
+ * answer that another device has started.
+ */
 export async function refreshThread(threadId: string): Promise<void> {
     if (!threadTable.get(threadId)) {
         await loadThread(threadId);
     }
     await loadMessages(threadId);
+    // An open stream delivers the answer itself, and attaching would cancel its request.
+    if (hasAnswerConnection(threadId)) {
+        return;
+    }
+    const disconnectedRun = getAnswerRun(threadId);
+    const fetchedAnswer = disconnectedRun && messageTable.get(disconnectedRun.answer.id);
+    if (fetchedAnswer && !isStreaming(fetchedAnswer)) {
+        finishAnswer(fetchedAnswer);
+    }
     const unfinishedAnswer = getThreadMessages(threadId).find(isStreaming);
     if (unfinishedAnswer && !getAnswerRun(threadId)) {
         void attachToAnswer(unfinishedAnswer);

@@ -29,6 +29,9 @@ const connections = new Map<string, AbortController>();
 export const getAnswerRun = (threadId: string): AnswerRun | undefined =>
     useAnswerRunsStore.getState().runs.get(threadId);
 
+/** Returns whether a stream of the thread is open or being opened. */
+export const hasAnswerConnection = (threadId: string): boolean => connections.has(threadId);
+
 function setRun(threadId: string, run: AnswerRun | null): void {
     const runs = new Map(useAnswerRunsStore.getState().runs);
     if (run) {
@@ -120,9 +123,13 @@ export function startRun(
         };
 
         const handleEnd = (error: unknown) => {
+            const isCurrent = connections.get(threadId) === connection;
+            if (isCurrent) {
+                connections.delete(threadId);
+            }
             if (!run) {
                 reject(toApiError(error));
-            } else if (connections.get(threadId) !== connection) {
+            } else if (!isCurrent) {
                 return;
             } else if (!error) {
                 finishAnswer(run.answer);

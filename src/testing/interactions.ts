@@ -13,11 +13,8 @@ export const pressButton = async (name: string | RegExp): Promise<void> => {
 };
 
 /** Runs `action`, then waits for the requests, streams and renders that it causes. */
-export const settle = (action: () => unknown): Promise<void> =>
+export const runAndFlush = (action: () => unknown): Promise<void> =>
     act(async () => {
         await action();
         await flushPromises();
     });
-
-export const press = (name: string | RegExp, role = 'button'): Promise<void> =>
-    settle(() => fireEvent.press(screen.getByRole(role, { name })));

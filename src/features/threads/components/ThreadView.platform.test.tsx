@@ -16,7 +16,7 @@ import {
 } from '@/src/testing/inMemoryApi';
 import { AnswerStreams } from '@/src/testing/inMemoryApi/AnswerStreams';
 import { getMessageTable, getThreadTable } from '@/src/testing/inMemoryApi/routes/threads';
-import { press, settle } from '@/src/testing/interactions';
+import { pressButton, runAndFlush } from '@/src/testing/interactions';
 import { renderWithProviders } from '@/src/testing/renderWithProviders';
 
 import ThreadView from './ThreadView';
@@ -37,14 +37,17 @@ const onClose = jest.fn();
 
 const getServerThread = () => getThreadTable(api.account).getAll()[0];
 
-async function ask(question = 'Do naps help?') {
+const selectOption = (role: string, name: string | RegExp) =>
+    runAndFlush(() => fireEvent.press(screen.getByRole(role, { name })));
+
+async function submitQuestion(question = 'Do naps help?') {
     fireEvent.changeText(screen.getByLabelText(/^Ask a/), question);
-    await press('Send');
+    await pressButton('Send');
 }
 
 async function receiveAnswer() {
-    await ask();
-    await settle(() => {
+    await submitQuestion();
+    await runAndFlush(() => {
         streams.cite(CITATION);
         streams.write('Naps help [^1].');
         streams.finish({ creditsUsed: 3 });
@@ -52,8 +55,8 @@ async function receiveAnswer() {
 }
 
 async function receiveClarification() {
-    await ask('Summarize it');
-    await settle(() =>
+    await submitQuestion('Summarize it');
+    await runAndFlush(() =>
         streams.finish({ role: 'clarify', content: 'Which paper?', options: ['Naps', 'Spindles'] }),
     );
 }
@@ -75,9 +78,9 @@ afterEach(restartApp);
 
 describe('an answer', () => {
     it('shows its text while it streams', async () => {
-        await ask();
+        await submitQuestion();
 
-        await settle(() => streams.write('Naps help'));
+        await runAndFlush(() => streams.write('Naps help'));
 
         expect(screen.getByText('Naps help')).toBeOnTheScreen();
     });
@@ -91,7 +94,7 @@ describe('an answer', () => {
     it('opens the reader at the quote of a chip', async () => {
         await receiveAnswer();
 
-        await press('Source 1, page 2');
+        await pressButton('Source 1, page 2');
 
         const params = { documentId: 'nap', page: 2, bbox: CITATION.bbox };
         expect(view.getCurrentRoute()).toMatchObject({ name: 'Reader', params });
@@ -100,7 +103,7 @@ describe('an answer', () => {
     it('previews a quote in its context from a source card', async () => {
         await receiveAnswer();
 
-        await press(/Okafor 2024/);
+        await pressButton(/Okafor 2024/);
 
         expect(screen.getByText(/The groups were alike\. Of the 84 students/)).toBeOnTheScreen();
     });
@@ -108,7 +111,7 @@ describe('an answer', () => {
     it('is copied with its references', async () => {
         await receiveAnswer();
 
-        await press('Copy answer');
+        await pressButton('Copy answer');
 
         expect(Clipboard.setStringAsync).toHaveBeenLastCalledWith(
             'Naps help [1].\n\nReferences\n[1] Okafor 2024, A short nap improves recall, p. 2',
@@ -119,24 +122,24 @@ describe('an answer', () => {
         const params = { markdown: 'Naps help [^1].', citations: [CITATION] };
         await receiveAnswer();
 
-        await press('Add to draft');
+        await pressButton('Add to draft');
 
         expect(view.getCurrentRoute()).toEqual({ name: 'AddToDraft', params });
     });
 
     it('is labelled when it has no citation', async () => {
-        await ask();
+        await submitQuestion();
 
-        await settle(() => streams.finish({ content: 'No supporting source found' }));
+        await runAndFlush(() => streams.finish({ content: 'No supporting source found' }));
 
         expect(screen.getAllByText('No supporting source found')).toHaveLength(1);
     });
 
     it('keeps its text and gives haptic feedback on Stop', async () => {
-        await ask();
-        await settle(() => streams.write('Naps help'));
+        await submitQuestion();
+        await runAndFlush(() => streams.write('Naps help'));
 
-        await press('Stop');
+        await pressButton('Stop');
 
         expect(screen.getByText('Naps help')).toBeOnTheScreen();
         expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
@@ -144,24 +147,24 @@ describe('an answer', () => {
     });
 
     it('continues from "Connection lost – Resume"', async () => {
-        await ask();
+        await submitQuestion();
         api.isOffline = true;
-        await settle(() => streams.cut());
+        await runAndFlush(() => streams.cut());
         streams.write('Naps help');
         api.isOffline = false;
 
-        await press('Connection lost – Resume');
+        await pressButton('Connection lost – Resume');
 
         expect(screen.getByText('Naps help')).toBeOnTheScreen();
     });
 
     it('runs again on Retry after a failure', async () => {
-        await ask();
-        await settle(() =>
+        await submitQuestion();
+        await runAndFlush(() =>
             streams.finish({ status: 'error', errorCode: 'model_timeout', creditsUsed: 0 }),
         );
 
-        await press('Retry');
+        await pressButton('Retry');
 
         expect(streams.answer.status).toBe('streaming');
     });
@@ -170,9 +173,9 @@ describe('an answer', () => {
 describe('a question', () => {
     it('opens the paywall and stays in the composer without credits', async () => {
         api.account.user = { ...api.account.user, creditsBalance: 0 };
-        await settle(() => setAccount(api.account.user));
+        await runAndFlush(() => setAccount(api.account.user));
 
-        await ask();
+        await submitQuestion();
 
         expect(view.getCurrentRoute()).toEqual({ name: 'Paywall', params: { reason: 'credits' } });
         expect(screen.getByDisplayValue('Do naps help?')).toBeOnTheScreen();
@@ -181,9 +184,9 @@ describe('a question', () => {
 
     it('is sent on Retry after a network failure', async () => {
         api.failNext('post', '/threads', 'network');
-        await ask();
+        await submitQuestion();
 
-        await press('Retry');
+        await pressButton('Retry');
 
         expect(getServerThread().title).toBe('Do naps help?');
         expect(screen.queryByDisplayValue('Do naps help?')).toBeNull();
@@ -198,7 +201,7 @@ describe('a question', () => {
     });
 
     it('is scoped to the paper that a suggestion names', async () => {
-        await press('Summarize Okafor 2024');
+        await pressButton('Summarize Okafor 2024');
 
         expect(getServerThread().scope.documentIds).toEqual(['nap']);
     });
@@ -206,25 +209,25 @@ describe('a question', () => {
 
 describe('the scope', () => {
     it('takes a paper found by its author', async () => {
-        await press(/^Whole library/);
-        await press('Choose papers');
+        await pressButton(/^Whole library/);
+        await pressButton('Choose papers');
         fireEvent.changeText(screen.getByLabelText('Search titles and authors'), 'muller');
-        await press(/./, 'checkbox');
-        await press('Done');
+        await selectOption('checkbox', /./);
+        await pressButton('Done');
 
-        await ask();
+        await submitQuestion();
 
         expect(getServerThread().scope.documentIds).toEqual(['spindle']);
     });
 
     it('takes a collection and the web', async () => {
-        await press(/^Whole library/);
-        await press('Collection');
-        await press(/^Thesis/, 'radio');
-        await press('Also search the web', 'switch');
-        await press('Done');
+        await pressButton(/^Whole library/);
+        await pressButton('Collection');
+        await selectOption('radio', /^Thesis/);
+        await selectOption('switch', 'Also search the web');
+        await pressButton('Done');
 
-        await ask();
+        await submitQuestion();
 
         expect(getServerThread().scope).toMatchObject({ collectionId: 'thesis', web: true });
     });
@@ -232,7 +235,7 @@ describe('the scope', () => {
     it('says when one of its papers is not ready', async () => {
         api.account.documents.update('nap', { processing: 'indexing' });
 
-        await settle(syncEverything);
+        await runAndFlush(syncEverything);
 
         expect(screen.getByText(/1 paper isn’t ready yet/)).toBeOnTheScreen();
     });
@@ -248,7 +251,7 @@ describe('a clarify card', () => {
         await receiveClarification();
         const cardId = streams.answer.id;
 
-        await press('Spindles');
+        await pressButton('Spindles');
 
         expect(getReply()).toMatchObject({ content: 'Spindles', replyTo: cardId });
     });
@@ -257,7 +260,7 @@ describe('a clarify card', () => {
         await receiveClarification();
 
         fireEvent.changeText(screen.getByLabelText('Something else…'), 'The newest one');
-        await press('Send reply');
+        await pressButton('Send reply');
 
         expect(getReply()?.content).toBe('The newest one');
     });
@@ -265,7 +268,7 @@ describe('a clarify card', () => {
     it('is cancelled by Stop', async () => {
         await receiveClarification();
 
-        await press('Stop');
+        await pressButton('Stop');
 
         expect(screen.getByText('Cancelled')).toBeOnTheScreen();
         expect(screen.queryByRole('button', { name: 'Spindles' })).toBeNull();
@@ -275,21 +278,21 @@ describe('a clarify card', () => {
 describe('the thread menu', () => {
     it('renames the thread', async () => {
         await receiveAnswer();
-        await press('More');
-        await press('Rename');
+        await pressButton('More');
+        await pressButton('Rename');
 
         fireEvent.changeText(screen.getByLabelText('Title'), 'Naps and recall');
-        await press('Save');
+        await pressButton('Save');
 
         expect(screen.getByRole('heading', { name: 'Naps and recall' })).toBeOnTheScreen();
     });
 
     it('deletes the thread after a confirmation, and closes', async () => {
         await receiveAnswer();
-        await press('More');
-        await press('Delete');
+        await pressButton('More');
+        await pressButton('Delete');
 
-        await press('Delete');
+        await pressButton('Delete');
 
         expect(getServerThread().deletedAt).not.toBeNull();
         expect(onClose).toHaveBeenCalled();
