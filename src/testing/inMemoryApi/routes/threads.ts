@@ -1,7 +1,8 @@
 import type { AnswerEvent, Message, Thread } from '@/src/api/threadTypes';
+import type { Method, Route } from '@/src/api/types';
 
 import type { Account } from '../Account';
-import { defineRoute, HttpError, type RouteDefinition } from '../routing';
+import { defineRoute, HttpError, type RouteDefinition, type RouteRequest } from '../routing';
 
 export const getThreadTable = (account: Account) => account.getTable<Thread>('threads');
 export const getMessageTable = (account: Account) => account.getTable<Message>('messages');
@@ -48,6 +49,12 @@ function appendMessage(
 }
 
 /** A stream route replies with its first event. `AnswerStreams` sends the rest. */
+const defineStreamRoute = <M extends Method, R extends Route<M>>(
+    method: M,
+    route: R,
+    handle: (request: RouteRequest<M, R>) => AnswerEvent,
+): RouteDefinition => ({ method, route, handle });
+
 const createFirstEvent = ({ id }: Message): AnswerEvent => ({
     event: 'progress',
     data: { messageId: id, stage: 'queued', search: null },
@@ -88,7 +95,7 @@ export const threadRoutes: RouteDefinition[] = [
     defineRoute('get', '/threads/{thread_id}/messages', ({ account, path }) => ({
         items: listMessages(account, getLiveThread(account, path.thread_id).id),
     })),
-    defineRoute('post', '/threads/{thread_id}/messages', ({ account, path, body }) => {
+    defineStreamRoute('post', '/threads/{thread_id}/messages', ({ account, path, body }) => {
         const { id: threadId, title } = getLiveThread(account, path.thread_id);
         const { id, content, replyTo = null } = body;
         const answerId = `answer-to-${id}`;
@@ -120,13 +127,13 @@ export const threadRoutes: RouteDefinition[] = [
     defineRoute('get', '/messages/{message_id}', ({ account, path }) =>
         getMessageTable(account).get(path.message_id),
     ),
-    defineRoute('get', '/messages/{message_id}/events', ({ account, path }) =>
+    defineStreamRoute('get', '/messages/{message_id}/events', ({ account, path }) =>
         createFirstEvent(getMessageTable(account).get(path.message_id)),
     ),
     defineRoute('post', '/messages/{message_id}/stop', ({ account, path }) =>
         getMessageTable(account).update(path.message_id, { status: 'stopped' }),
     ),
-    defineRoute('post', '/messages/{message_id}/continue', ({ account, path }) =>
+    defineStreamRoute('post', '/messages/{message_id}/continue', ({ account, path }) =>
         createFirstEvent(
             getMessageTable(account).update(path.message_id, {
                 status: 'streaming',
