@@ -4,7 +4,6 @@ const UNTRANSPILED_PACKAGES = [
     'expo',
     '@expo',
     '@react-navigation',
-    '@gorhom',
     '@bugsnag',
     'nativewind',
 ];

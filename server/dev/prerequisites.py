@@ -15,9 +15,7 @@ def find_missing_prerequisite(settings: Settings) -> str | None:
         connect_to_server(str(settings.database_url)).close()
     except psycopg.OperationalError as error:
         reason = str(error).splitlines()[0]
-        return (
-            f"Start PostgreSQL, or set DATABASE_URL to its address ({reason})."
-        )
+        return f"Start PostgreSQL, or set DATABASE_URL to its address ({reason})."
     try:
         with Redis.from_url(str(settings.redis_url)) as redis:
             redis.ping()

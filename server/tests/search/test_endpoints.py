@@ -88,9 +88,14 @@ async def test_reference_list_is_not_searched(context, client, naps_id):
     assert await search(client, "melatonin") == []
 
 
-@pytest.mark.parametrize("query", [" ", "\0", "%_' OR 1=1 --", "(((", "😀"])
+@pytest.mark.parametrize("query", [" ", "%_' OR 1=1 --", "(((", "😀"])
 async def test_query_without_matching_words_finds_nothing(client, naps_id, query):
     assert await search(client, query) == []
+
+
+async def test_query_of_only_nul_is_rejected_as_empty(client):
+    response = await client.post("/search/passages", json={"query": "\0"})
+    assert response.status_code == 422
 
 
 async def test_overlong_query_is_rejected(client):

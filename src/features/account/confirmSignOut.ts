@@ -1,4 +1,5 @@
 import { showConfirm } from '@/src/components/alert/dialogs';
+import { getScan } from '@/src/features/scan/useScanStore';
 import i18n from '@/src/i18n';
 import { countUnsyncedChanges } from '@/src/sync/engine';
 
@@ -8,7 +9,8 @@ const t = i18n.getFixedT(null, 'account');
 
 /** Asks before signing out, and names whatever exists only on this device. */
 export const confirmSignOut = (): Promise<boolean> => {
-    const unsyncedCount = countUnsyncedChanges();
+    const unsavedScanCount = getScan().pagePaths.length > 0 ? 1 : 0;
+    const unsyncedCount = countUnsyncedChanges() + unsavedScanCount;
     const warnings = [
         ...(unsyncedCount > 0 ? [t('signOut.unsynced', { count: unsyncedCount })] : []),
         ...(countPendingPurchases() > 0 ? [t('signOut.unconfirmedPurchase')] : []),

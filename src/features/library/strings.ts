@@ -201,5 +201,6 @@ export const libraryStrings = {
         invalid_link: 'This isn’t a web address, DOI or arXiv ID.',
         collection_name_taken: 'You already have a collection with this name.',
         too_many_collections: 'You can have up to 1,000 collections.',
+        too_many_highlights: 'You can have up to 100,000 highlights.',
     },
 } as const;
