@@ -1,3 +1,5 @@
+import type { APIRequestContext } from '@playwright/test';
+
 import { expect, test } from './fixtures';
 import {
     ARTICLE_TITLE,
@@ -23,6 +25,12 @@ import {
 } from './support/library';
 
 const PROCESSING_TIMEOUT = { timeout: 90_000 };
+
+/** The page count appears before OCR has finished, so it does not show that a scan is searchable. */
+const waitUntilReady = (api: APIRequestContext): Promise<void> =>
+    expect
+        .poll(async () => (await fetchDocuments(api))[0]?.processing, PROCESSING_TIMEOUT)
+        .toBe('ready');
 
 test('acceptance 6: Scan explains a denied camera permission and offers Settings', async ({
     page,
@@ -75,6 +83,7 @@ test('a PDF shared while signed out is saved after a restart and sign-in', async
 test('a scan that was interrupted by a restart becomes a searchable document', async ({
     page,
     signIn,
+    api,
 }) => {
     await signIn('empty');
     await scanPages(page, ['Torpor in small birds']);
@@ -86,15 +95,20 @@ test('a scan that was interrupted by a restart becomes a searchable document', a
 
     await expect(getPaperButton(page, 'Seminar handout')).toBeVisible(PROCESSING_TIMEOUT);
     await expect(page.getByText('1 page', { exact: true })).toBeVisible(PROCESSING_TIMEOUT);
+    await waitUntilReady(api);
     await searchLibrary(page, 'hummingbirds');
     await expect(page.getByText('Hummingbirds enter torpor').first()).toBeVisible();
 });
 
-test('a citation of a skewed photograph flashes on the quoted line', async ({ page, signIn }) => {
+test('a citation of a skewed photograph flashes on the quoted line', async ({
+    page,
+    signIn,
+    api,
+}) => {
     await signIn('empty');
     await scanPages(page, ['Torpor in small birds']);
     await getButton(page, 'Save').click();
-    await expect(page.getByText('1 page', { exact: true })).toBeVisible(PROCESSING_TIMEOUT);
+    await waitUntilReady(api);
     await askInNewThread(page, 'Why do hummingbirds enter torpor?');
 
     await getChips(page).first().click();
